@@ -1,0 +1,2 @@
+// Metro compiles the Tailwind stylesheet. Jest maps `.css` imports to this module.
+module.exports = {};
