@@ -1,0 +1,151 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/use-theme';
+
+import { IsInSheetContext } from './base-input';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const BACKDROP_OPACITY = 0.6;
+
+export interface SheetProps extends PropsWithChildren {
+  visible: boolean;
+  /** Called by the close button, the backdrop, a swipe down and Android's back button. */
+  onClose: () => void;
+  title: string;
+  /** Drawn before the title. */
+  leading?: ReactNode;
+  /** Buttons below the content. */
+  footer?: ReactNode;
+  /** Fills the screen and does not scroll, for `children` that include a `BottomSheetFlatList`. */
+  fullHeight?: boolean;
+  /** Set it to false if `onClose` may leave the sheet visible: a swipe cannot be undone. */
+  swipeToClose?: boolean;
+}
+
+function PresentedSheet({
+  onClose,
+  title,
+  leading,
+  footer,
+  fullHeight = false,
+  swipeToClose = true,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  // The modal outlives this component during its exit animation, when it must not call `onClose`.
+  const onCloseRef = useRef<(() => void) | null>(null);
+  useEffect(() => {
+    onCloseRef.current = onClose;
+    return () => {
+      onCloseRef.current = null;
+    };
+  }, [onClose]);
+  const requestClose = useCallback(() => onCloseRef.current?.(), []);
+
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => modal?.dismiss();
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [requestClose]);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={BACKDROP_OPACITY}
+        pressBehavior={0}
+        onPress={requestClose}
+      />
+    ),
+    [requestClose],
+  );
+
+  const content = (
+    <IsInSheetContext.Provider value>
+      <View
+        aria-modal
+        role="dialog"
+        accessibilityLabel={title}
+        onAccessibilityEscape={requestClose}
+        className={`gap-4 px-5 ${fullHeight ? 'flex-1' : ''}`}
+        style={{ paddingBottom: insets.bottom + spacing.gap }}
+      >
+        <View className="flex-row items-center gap-3">
+          {leading}
+          <Text variant="heading" role="heading" className="flex-1">
+            {title}
+          </Text>
+          <IconButton icon="close" accessibilityLabel={t('actions.close')} onPress={requestClose} />
+        </View>
+        {children}
+        {footer ? <View className="gap-2 pt-1">{footer}</View> : null}
+      </View>
+    </IsInSheetContext.Provider>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The default merges the whole sheet into one accessibility element.
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + spacing.gap}
+      enableDynamicSizing={!fullHeight}
+      snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      enablePanDownToClose={swipeToClose}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundStyle={{ backgroundColor: colors.card, borderRadius: radii.tile }}
+      handleIndicatorStyle={{ backgroundColor: colors.track, width: 36 }}
+      onDismiss={requestClose}
+    >
+      {fullHeight ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+/** A bottom sheet. Its content renders in a portal, outside the contexts of the calling screen. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return props.visible ? <PresentedSheet {...props} /> : null;
+}

@@ -1,0 +1,29 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from '@/shared/theme/icon-name';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { useStackedLayout } from './use-stacked-layout';
+
+interface StatusBannerProps extends PropsWithChildren {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+/** A warning about the whole screen's data. `children` is one icon button. */
+export function StatusBanner({ icon, title, message, children }: StatusBannerProps): ReactElement {
+  const isStacked = useStackedLayout();
+  return (
+    <View className="flex-row items-center gap-3 rounded-card border border-warning/25 bg-warning/10 py-2.5 pl-4 pr-2.5">
+      {isStacked ? null : <Icon name={icon} tone="warning" />}
+      <View accessible role="alert" className="flex-1">
+        <Text variant="label">{title}</Text>
+        <Text variant="footnote">{message}</Text>
+      </View>
+      {children}
+    </View>
+  );
+}

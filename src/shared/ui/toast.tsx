@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { Button } from './button';
+import { playHaptic } from './haptics';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const TOAST_STYLES = {
+  success: { icon: 'checkmark-circle', tone: 'accent', visibilityTime: 3000 },
+  info: { icon: 'information-circle', tone: 'frozen', visibilityTime: 4000 },
+  error: { icon: 'alert-circle', tone: 'danger', visibilityTime: 6000 },
+} as const;
+
+const ACTION_VISIBILITY_TIME_MS = 8000;
+
+interface ToastOptions {
+  type: keyof typeof TOAST_STYLES;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Shows and announces `message`. Errors and successes also play a haptic. */
+export function showToast(options: ToastOptions): void {
+  const { type, message, action } = options;
+  if (type !== 'info') playHaptic(type);
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type: 'message',
+    props: options,
+    visibilityTime: action ? ACTION_VISIBILITY_TIME_MS : TOAST_STYLES[type].visibilityTime,
+  });
+}
+
+function ToastContent({ isVisible, hide, props }: ToastConfigParams<ToastOptions>): ReactElement {
+  const { type, message, action } = props;
+  const { icon, tone } = TOAST_STYLES[type];
+  return (
+    // The library keeps a dismissed toast mounted off screen.
+    <View aria-hidden={!isVisible} className="w-full px-4">
+      <View className="min-h-14 flex-row items-center gap-3 rounded-card border border-track/50 bg-selected py-1.5 pl-4 pr-1.5">
+        <Icon name={icon} size={22} tone={tone} />
+        <Text role="alert" variant="label" weight="medium" className="flex-1 py-1.5 pr-2">
+          {message}
+        </Text>
+        {action ? (
+          <Button
+            size="sm"
+            variant="text"
+            className="max-w-[45%]"
+            label={action.label}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          />
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = { message: (params) => <ToastContent {...params} /> };
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={insets.top + 8}
+      animationConfig={isMotionReduced ? { type: 'timing', duration: 0 } : undefined}
+    />
+  );
+}

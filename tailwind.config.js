@@ -1,0 +1,42 @@
+const defaultTheme = require('tailwindcss/defaultTheme');
+
+const { toKebabCase } = require('./src/shared/theme/color');
+const { fontFamilies, palettes, radii, typeScale } = require('./src/shared/theme/tokens');
+
+const REM_PX = 16;
+
+function mapValues(record, transform) {
+  return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, transform(value)]));
+}
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    // ThemeProvider sets the variables, so one class name serves both color schemes.
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(
+        Object.keys(palettes.dark)
+          .map(toKebabCase)
+          .map((name) => [name, `rgb(var(--color-${name}) / <alpha-value>)`]),
+      ),
+    },
+    // Spacing is in px and body text in rem: a larger root font size then scales text only,
+    // as the font scale does on a phone.
+    spacing: mapValues(defaultTheme.spacing, (value) =>
+      value.endsWith('rem') ? `${parseFloat(value) * REM_PX}px` : value,
+    ),
+    fontSize: mapValues(typeScale, ({ fontSize, lineHeight, maxScale }) =>
+      maxScale < 2
+        ? [`${fontSize}px`, `${lineHeight}px`]
+        : [`${fontSize / REM_PX}rem`, `${lineHeight / REM_PX}rem`],
+    ),
+    // Each weight is its own font family, so `font-semibold` selects a family.
+    fontFamily: mapValues(fontFamilies, (family) => [family]),
+    fontWeight: {},
+    extend: { borderRadius: mapValues(radii, (radius) => `${radius}px`) },
+  },
+};
