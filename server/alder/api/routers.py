@@ -1,0 +1,5 @@
+from alder.api import health
+
+ROUTERS = [
+    health.router,
+]

@@ -1,0 +1,56 @@
+from datetime import datetime
+from typing import Any, Literal
+
+from sqlalchemy import BigInteger, ForeignKey, Index, Integer
+from sqlalchemy.orm import Mapped, mapped_column
+
+from alder.core.models import Base
+
+AuditAction = Literal[
+    "signedIn",
+    "signedOut",
+    "signInLocked",
+    "sessionRevoked",
+    "passwordChanged",
+    "passwordReset",
+    "userUnlocked",
+    "userDisabled",
+    "timeZoneChanged",
+    "alertPreferencesChanged",
+    "cardLinked",
+    "cardFrozen",
+    "cardUnfrozen",
+    "cardClosed",
+    "controlsChanged",
+    "merchantBlocked",
+    "merchantUnblocked",
+    "limitCreated",
+    "limitUpdated",
+    "limitDeleted",
+    "travelNoticeCreated",
+    "travelNoticeUpdated",
+    "travelNoticeCancelled",
+    "overrideCreated",
+    "overrideCancelled",
+    "overrideUsed",
+    "alertAnswered",
+    "walletRequested",
+    "walletAdded",
+    "walletRemoved",
+]
+
+
+class AuditEvent(Base):
+    """A security change. Rows are only ever inserted."""
+
+    __tablename__ = "audit_events"
+    __table_args__ = (Index(None, "user_id", "id"),)
+
+    id: Mapped[int] = mapped_column(BigInteger().with_variant(Integer, "sqlite"), primary_key=True)
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    card_id: Mapped[str | None] = mapped_column(ForeignKey("cards.id"))
+    action: Mapped[AuditAction]
+    actor: Mapped[Literal["cardholder", "issuer"]]
+    device_name: Mapped[str | None]
+    details: Mapped[dict[str, Any]]
+    created_at: Mapped[datetime]
