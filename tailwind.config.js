@@ -24,16 +24,14 @@ module.exports = {
           .map((name) => [name, `rgb(var(--color-${name}) / <alpha-value>)`]),
       ),
     },
-    // Spacing is in px and body text in rem: a larger root font size then scales text only,
-    // as the font scale does on a phone.
+    // In px, so that a browser's font size scales text only, as a phone's font scale does.
     spacing: mapValues(defaultTheme.spacing, (value) =>
       value.endsWith('rem') ? `${parseFloat(value) * REM_PX}px` : value,
     ),
-    fontSize: mapValues(typeScale, ({ fontSize, lineHeight, maxScale }) =>
-      maxScale < 2
-        ? [`${fontSize}px`, `${lineHeight}px`]
-        : [`${fontSize / REM_PX}rem`, `${lineHeight / REM_PX}rem`],
-    ),
+    fontSize: mapValues(typeScale, ({ fontSize, lineHeight }) => [
+      `${fontSize}px`,
+      `${lineHeight}px`,
+    ]),
     // Each weight is its own font family, so `font-semibold` selects a family.
     fontFamily: mapValues(fontFamilies, (family) => [family]),
     fontWeight: {},

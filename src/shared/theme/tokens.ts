@@ -73,14 +73,14 @@ export const fontFamilies = {
 
 /** `maxScale` caps the system font scale: large sizes are already legible and must fit 320 pt. */
 export const typeScale = {
-  xs: { fontSize: 11, lineHeight: 15, maxScale: 2 },
-  sm: { fontSize: 13, lineHeight: 18, maxScale: 2 },
-  base: { fontSize: 15, lineHeight: 21, maxScale: 2 },
-  lg: { fontSize: 17, lineHeight: 23, maxScale: 2 },
-  xl: { fontSize: 20, lineHeight: 26, maxScale: 1.6 },
-  '2xl': { fontSize: 28, lineHeight: 34, maxScale: 1.25 },
-  '3xl': { fontSize: 32, lineHeight: 38, maxScale: 1.2 },
-  '4xl': { fontSize: 40, lineHeight: 48, maxScale: 1.1 },
+  xs: { fontSize: 11, lineHeight: 15, letterSpacing: 0, maxScale: 2 },
+  sm: { fontSize: 13, lineHeight: 18, letterSpacing: 0, maxScale: 2 },
+  base: { fontSize: 15, lineHeight: 21, letterSpacing: 0, maxScale: 2 },
+  lg: { fontSize: 17, lineHeight: 23, letterSpacing: 0, maxScale: 2 },
+  xl: { fontSize: 20, lineHeight: 26, letterSpacing: -0.2, maxScale: 1.6 },
+  '2xl': { fontSize: 28, lineHeight: 34, letterSpacing: -0.6, maxScale: 1.25 },
+  '3xl': { fontSize: 32, lineHeight: 38, letterSpacing: -0.9, maxScale: 1.2 },
+  '4xl': { fontSize: 40, lineHeight: 48, letterSpacing: -1.2, maxScale: 1.1 },
 } as const;
 
 /** Animation durations in milliseconds. */

@@ -3,12 +3,10 @@ import type { FieldValues } from 'react-hook-form';
 
 import { useFormatters } from '@/shared/format/use-formatters';
 import { usePreferences } from '@/shared/preferences/preferences-store';
-import { fontFamilies, typeScale } from '@/shared/theme/tokens';
+import { fontFamilies } from '@/shared/theme/tokens';
 
 import { Text } from './text';
 import { TextField, type TextFieldProps } from './text-field';
-
-const { fontSize, maxScale } = typeScale['2xl'];
 
 /** A dollar amount as typed text. Validate it with `createAmountSchema`. */
 export function AmountField<Values extends FieldValues, Output>(
@@ -29,8 +27,8 @@ export function AmountField<Values extends FieldValues, Output>(
       placeholder={formatAmountInput(0)}
       prefix={language === 'en' ? currencySymbol : null}
       suffix={language === 'fr' ? currencySymbol : null}
-      maxFontSizeMultiplier={maxScale}
-      style={{ fontFamily: fontFamilies.bold, fontSize }}
+      size="2xl"
+      style={{ fontFamily: fontFamilies.bold }}
       {...props}
     />
   );

@@ -3,17 +3,26 @@ import { createContext, useContext, type ReactElement, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { fontFamilies, typeScale } from '@/shared/theme/tokens';
+import { useFontSize } from '@/shared/theme/use-font-size';
 import { useTheme } from '@/shared/theme/use-theme';
 
 export const IsInSheetContext = createContext(false);
 
 export interface BaseInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
+  size?: keyof typeof typeScale;
 }
 
 /** A themed, borderless text input. In a sheet it keeps the sheet above the keyboard. */
-export function BaseInput({ style, ...props }: BaseInputProps): ReactElement {
+export function BaseInput({
+  size = 'lg',
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}: BaseInputProps): ReactElement {
   const { colors, scheme } = useTheme();
+  const maxScale = maxFontSizeMultiplier ?? typeScale[size].maxScale;
+  const scaleSize = useFontSize(maxScale);
   // BottomSheetTextInput calls a focus API that react-native-web lacks.
   const isSheetInput = useContext(IsInSheetContext) && Platform.OS !== 'web';
   const Input = isSheetInput ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
@@ -23,7 +32,7 @@ export function BaseInput({ style, ...props }: BaseInputProps): ReactElement {
       keyboardAppearance={scheme}
       placeholderTextColor={colors.muted}
       selectionColor={colors.accent}
-      maxFontSizeMultiplier={typeScale.base.maxScale}
+      maxFontSizeMultiplier={maxScale}
       style={[
         {
           flex: 1,
@@ -34,7 +43,7 @@ export function BaseInput({ style, ...props }: BaseInputProps): ReactElement {
           outlineWidth: 0,
           color: colors.foreground,
           fontFamily: fontFamilies.regular,
-          fontSize: typeScale.lg.fontSize,
+          fontSize: scaleSize(typeScale[size].fontSize),
         },
         style,
       ]}

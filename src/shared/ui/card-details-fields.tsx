@@ -34,6 +34,8 @@ export function CardDetailsFields({ form, onSubmit }: CardDetailsFieldsProps): R
         label={t('card.number')}
         placeholder="0000 0000 0000 0000"
         autoComplete="cc-number"
+        // All 16 digits must stay visible at 320 pt.
+        maxFontSizeMultiplier={1.2}
         mask={maskCardNumber}
         onSubmitEditing={() => form.setFocus('expiry')}
       />

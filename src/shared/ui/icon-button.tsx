@@ -41,13 +41,7 @@ export function IconButton({
       <Icon name={icon} size={21} tone={tone} />
       {badgeCount > 0 ? (
         <View className="absolute -right-1 -top-1 h-[22px] min-w-[22px] items-center justify-center rounded-full border-2 border-background bg-accent px-1">
-          <Text
-            variant="caption"
-            weight="bold"
-            tone="onAccent"
-            allowFontScaling={false}
-            style={{ fontSize: 11, lineHeight: 14 }}
-          >
+          <Text variant="caption" weight="bold" tone="onAccent" allowFontScaling={false}>
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </Text>
         </View>

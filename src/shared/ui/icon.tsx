@@ -17,5 +17,13 @@ interface IconProps {
 /** A decorative glyph, hidden from screen readers: the adjacent text carries the meaning. */
 export function Icon({ name, size = 20, tone = 'foreground', color }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={color ?? colors[tone]} />;
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={color ?? colors[tone]}
+      style={{ flexShrink: 0 }}
+    />
+  );
 }

@@ -4,15 +4,16 @@ import { Text as NativeText } from 'react-native';
 import { splitMoney, type MoneyOptions } from '@/shared/format/money';
 import { usePreferences } from '@/shared/preferences/preferences-store';
 import { typeScale, type Tone } from '@/shared/theme/tokens';
+import { useFontSize } from '@/shared/theme/use-font-size';
 import { useTheme } from '@/shared/theme/use-theme';
 
 import { Text, type TextVariant } from './text';
 
-/** Font size of the cents in large amounts. A nested line height would resize the whole line. */
-const FRACTION_FONT_SIZES: Partial<Record<TextVariant, number>> = {
-  largeTitle: typeScale.lg.fontSize,
-  display: typeScale.xl.fontSize,
-  hero: typeScale['2xl'].fontSize,
+/** Font size of the cents in large amounts, and the font scale cap of the whole amount. */
+const LARGE_VARIANTS: Partial<Record<TextVariant, { fontSize: number; maxScale: number }>> = {
+  largeTitle: { fontSize: typeScale.lg.fontSize, maxScale: typeScale['2xl'].maxScale },
+  display: { fontSize: typeScale.xl.fontSize, maxScale: typeScale['3xl'].maxScale },
+  hero: { fontSize: typeScale['2xl'].fontSize, maxScale: typeScale['4xl'].maxScale },
 };
 
 interface MoneyProps extends MoneyOptions {
@@ -35,7 +36,8 @@ export function Money({
   const language = usePreferences((state) => state.language);
   const { integer, fraction } = splitMoney(cents, language, { showPlusSign });
   const { colors } = useTheme();
-  const fontSize = FRACTION_FONT_SIZES[variant];
+  const largeVariant = LARGE_VARIANTS[variant];
+  const scaleSize = useFontSize(largeVariant?.maxScale ?? 1);
 
   return (
     <Text
@@ -45,8 +47,13 @@ export function Money({
       className={`${strikethrough ? 'line-through' : ''} ${className}`}
     >
       {integer}
-      {fontSize ? (
-        <NativeText style={{ fontSize, color: colors[tone ?? 'muted'] }}>{fraction}</NativeText>
+      {largeVariant ? (
+        // A nested `Text` would set a line height, which applies to the whole line.
+        <NativeText
+          style={{ fontSize: scaleSize(largeVariant.fontSize), color: colors[tone ?? 'muted'] }}
+        >
+          {fraction}
+        </NativeText>
       ) : (
         fraction
       )}

@@ -9,6 +9,7 @@ import { useTheme } from '@/shared/theme/use-theme';
 import { Icon } from './icon';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
+import { useStackedLayout } from './use-stacked-layout';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   foreground: 'information-circle',
@@ -35,6 +36,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  const isStacked = useStackedLayout();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? (title ?? message) : undefined);
 
@@ -47,7 +49,7 @@ export function Notice({
       }}
     >
       <View accessible role={isAlert ? 'alert' : undefined} className="flex-row gap-2.5">
-        <Icon name={icon} size={19} tone={tone} />
+        {isStacked ? null : <Icon name={icon} size={19} tone={tone} />}
         <View className="flex-1 gap-0.5">
           {title ? <Text variant="headline">{title}</Text> : null}
           {message ? (

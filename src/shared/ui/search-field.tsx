@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { typeScale } from '@/shared/theme/tokens';
-
 import { BaseInput } from './base-input';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -40,7 +38,8 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={{ fontSize: typeScale.base.fontSize }}
+        size="base"
+        maxFontSizeMultiplier={1.4}
       />
       {value === '' ? null : (
         <IconButton

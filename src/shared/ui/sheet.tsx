@@ -23,6 +23,7 @@ import { useTheme } from '@/shared/theme/use-theme';
 import { IsInSheetContext } from './base-input';
 import { IconButton } from './icon-button';
 import { Text } from './text';
+import { useStackedLayout } from './use-stacked-layout';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const BACKDROP_OPACITY = 0.6;
@@ -54,6 +55,7 @@ function PresentedSheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isStacked = useStackedLayout();
   const modalRef = useRef<BottomSheetModal>(null);
 
   // The modal outlives this component during its exit animation, when it must not call `onClose`.
@@ -108,7 +110,7 @@ function PresentedSheet({
         style={{ paddingBottom: insets.bottom + spacing.gap }}
       >
         <View className="flex-row items-center gap-3">
-          {leading}
+          {isStacked ? null : leading}
           <Text variant="heading" role="heading" className="flex-1">
             {title}
           </Text>

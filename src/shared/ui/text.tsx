@@ -2,23 +2,13 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { typeScale, type fontFamilies, type Tone } from '@/shared/theme/tokens';
+import { useFontSize } from '@/shared/theme/use-font-size';
 
 type TextSize = keyof typeof typeScale;
 export type TextTone = Tone | 'onAccent' | 'onDestructive';
 type Weight = keyof typeof fontFamilies;
 
 // Tailwind finds class names by scanning the source, so each one is written in full.
-const SIZE_CLASSES: Record<TextSize, string> = {
-  xs: 'text-xs',
-  sm: 'text-sm',
-  base: 'text-base',
-  lg: 'text-lg',
-  xl: 'text-xl',
-  '2xl': 'text-2xl tracking-[-0.6px]',
-  '3xl': 'text-3xl tracking-[-0.8px]',
-  '4xl': 'text-4xl tracking-[-1px]',
-};
-
 const WEIGHT_CLASSES: Record<Weight, string> = {
   regular: 'font-regular',
   medium: 'font-medium',
@@ -68,16 +58,24 @@ export function Text({
   weight = VARIANTS[variant].weight,
   tabular = false,
   className = '',
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps): ReactElement {
-  const { size } = VARIANTS[variant];
-  const caseClass = variant === 'overline' ? 'uppercase tracking-[0.9px]' : '';
+  const { fontSize, lineHeight, letterSpacing, ...scale } = typeScale[VARIANTS[variant].size];
+  const maxScale = props.allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? scale.maxScale);
+  const scaleSize = useFontSize(maxScale);
+
   return (
     <NativeText
-      maxFontSizeMultiplier={typeScale[size].maxScale}
-      className={`${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} ${TONE_CLASSES[tone]} ${caseClass} ${className}`}
-      style={tabular ? [{ fontVariant: ['tabular-nums'] }, style] : style}
+      maxFontSizeMultiplier={maxScale}
+      className={`${WEIGHT_CLASSES[weight]} ${TONE_CLASSES[tone]} ${className}`}
+      style={[
+        { fontSize: scaleSize(fontSize), lineHeight: scaleSize(lineHeight), letterSpacing },
+        variant === 'overline' && { textTransform: 'uppercase', letterSpacing: 0.9 },
+        tabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
       {...props}
     />
   );

@@ -43,7 +43,13 @@ function ToastContent({ isVisible, hide, props }: ToastConfigParams<ToastOptions
     <View aria-hidden={!isVisible} className="w-full px-4">
       <View className="min-h-14 flex-row items-center gap-3 rounded-card border border-track/50 bg-selected py-1.5 pl-4 pr-1.5">
         <Icon name={icon} size={22} tone={tone} />
-        <Text role="alert" variant="label" weight="medium" className="flex-1 py-1.5 pr-2">
+        <Text
+          role="alert"
+          variant="label"
+          weight="medium"
+          maxFontSizeMultiplier={1.5}
+          className="flex-1 py-1.5 pr-2"
+        >
           {message}
         </Text>
         {action ? (
