@@ -26,12 +26,15 @@ class IssuedCard:
     settings: CardSettingsSnapshot | None = None
 
 
-def generate_card_number() -> str:
+def generate_card_number(last4: str | None = None) -> str:
     """Return a random number in a test range that passes the Luhn check."""
-    digits = f"400000{secrets.randbelow(10**9):09d}"
+    prefix = f"400000{secrets.randbelow(10**5):05d}"
+    suffix = last4 or f"{secrets.randbelow(10**4):04d}"
+    # The twelfth digit has weight 1, so it can correct the checksum whatever `last4` is.
+    digits = f"{prefix}0{suffix}"
     weighted_digits = [int(digit) * (2 - index % 2) for index, digit in enumerate(digits)]
     checksum = sum(value // 10 + value % 10 for value in weighted_digits)
-    return f"{digits}{-checksum % 10}"
+    return f"{prefix}{-checksum % 10}{suffix}"
 
 
 def _generate_opaque_value() -> str:
@@ -43,11 +46,11 @@ class SimulatedProcessor:
         self.cards: dict[str, IssuedCard] = {}
         self.is_available = True
 
-    def issue_card(self, auth_subject: str) -> IssuedCard:
+    def issue_card(self, auth_subject: str, *, last4: str | None = None) -> IssuedCard:
         card = IssuedCard(
             processor_card_id=f"card_{secrets.token_hex(8)}",
             auth_subject=auth_subject,
-            card_number=generate_card_number(),
+            card_number=generate_card_number(last4),
             expiry_month=8,
             expiry_year=datetime.now(UTC).year + 4,
             cvv=f"{secrets.randbelow(1000):03d}",
