@@ -27,6 +27,8 @@ export function OptionRow({
   return (
     <Pressable
       role={role}
+      accessibilityLabel={content.title}
+      accessibilityHint={typeof content.subtitle === 'string' ? content.subtitle : undefined}
       aria-checked={selected}
       disabled={disabled}
       onPress={() => {
