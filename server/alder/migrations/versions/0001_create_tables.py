@@ -121,6 +121,20 @@ def upgrade() -> None:
             unique=False,
         )
         batch_op.create_index("ix_alerts_paging", ["user_id", "created_at", "id"], unique=False)
+        batch_op.create_index(
+            "ix_alerts_unanswered",
+            ["user_id", "created_at", "id"],
+            unique=False,
+            sqlite_where=sa.text("response = 'none' AND type IN ('suspicious', 'walletAdded')"),
+            postgresql_where=sa.text("response = 'none' AND type IN ('suspicious', 'walletAdded')"),
+        )
+        batch_op.create_index(
+            "ix_alerts_unread",
+            ["user_id"],
+            unique=False,
+            sqlite_where=sa.text("NOT read"),
+            postgresql_where=sa.text("NOT read"),
+        )
 
     op.create_table(
         "audit_events",
@@ -206,6 +220,24 @@ def upgrade() -> None:
             batch_op.f("ix_control_sets_position_session_id"), ["position_session_id"], unique=False
         )
 
+    op.create_table(
+        "daily_spend",
+        sa.Column("card_id", sa.Text(), nullable=False),
+        sa.Column("dimension", sa.Text(), nullable=False),
+        sa.Column("day_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("group_key", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("transaction_count", sa.BigInteger(), nullable=False),
+        sa.Column("purchase_count", sa.BigInteger(), nullable=False),
+        sa.Column("located_count", sa.BigInteger(), nullable=False),
+        sa.Column("lat_sum", sa.Double(), nullable=False),
+        sa.Column("lng_sum", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(["card_id"], ["cards.id"], name=op.f("fk_daily_spend_card_id")),
+        sa.PrimaryKeyConstraint(
+            "card_id", "dimension", "day_start", "group_key", name=op.f("pk_daily_spend")
+        ),
+        sqlite_with_rowid=False,
+    )
     op.create_table(
         "device_positions",
         sa.Column("session_id", sa.Text(), nullable=False),
