@@ -5,10 +5,12 @@ from datetime import UTC, datetime
 from apscheduler.schedulers.background import BackgroundScheduler
 
 from alder.context import ServerContext
+from alder.controls.positions import delete_obsolete_positions
 from alder.jobs.runner import JobRunner
 from alder.jobs.service import list_due_jobs
 
 JOB_SWEEP_INTERVAL_SECONDS = 1
+POSITION_PURGE_INTERVAL_SECONDS = 60
 
 
 def sweep_jobs(context: ServerContext, job_runner: JobRunner) -> None:
@@ -19,6 +21,11 @@ def sweep_jobs(context: ServerContext, job_runner: JobRunner) -> None:
         job_runner.dispatch_job(job)
 
 
+def purge_positions(context: ServerContext) -> None:
+    with context.database.write() as session:
+        delete_obsolete_positions(session, now=context.clock.get_now())
+
+
 def create_scheduler(context: ServerContext, job_runner: JobRunner) -> BackgroundScheduler:
     scheduler = BackgroundScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     scheduler.add_job(
@@ -27,5 +34,8 @@ def create_scheduler(context: ServerContext, job_runner: JobRunner) -> Backgroun
         args=[context, job_runner],
         seconds=JOB_SWEEP_INTERVAL_SECONDS,
         next_run_time=datetime.now(UTC),
+    )
+    scheduler.add_job(
+        purge_positions, "interval", args=[context], seconds=POSITION_PURGE_INTERVAL_SECONDS
     )
     return scheduler

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import Depends, Query
+from fastapi import Depends, Path, Query
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
@@ -43,5 +43,6 @@ def authenticate_caller(context: Context, token: BearerToken) -> Caller:
 
 CurrentCaller = Annotated[Caller, Depends(authenticate_caller)]
 
+CardIdPath = Annotated[Identifier, Path(alias="cardId")]
 CardIdQuery = Annotated[Identifier, Query(alias="cardId")]
 OptionalCardIdQuery = Annotated[Identifier | None, Query(alias="cardId")]

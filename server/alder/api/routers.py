@@ -1,5 +1,10 @@
-from alder.api import health
+from alder.api import controls, health, limits, merchant_blocks, positions, travel_notices
 
 ROUTERS = [
     health.router,
+    controls.router,
+    merchant_blocks.router,
+    positions.router,
+    limits.router,
+    travel_notices.router,
 ]

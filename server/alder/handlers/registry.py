@@ -4,10 +4,15 @@ from dataclasses import replace
 from functools import partial
 
 from alder.context import ServerContext
+from alder.handlers.card_settings import sync_card_settings
+from alder.handlers.push import send_push
 from alder.jobs.executor import JobExecutor, JobHandler
 
 # Each `run` takes the `ServerContext` first, then the payload's entries as keyword arguments.
-JOB_HANDLERS: dict[str, JobHandler] = {}
+JOB_HANDLERS: dict[str, JobHandler] = {
+    "sync_card_settings": JobHandler("processor", sync_card_settings),
+    "send_push": JobHandler("push", send_push),
+}
 
 
 def create_job_executor(context: ServerContext) -> JobExecutor:
