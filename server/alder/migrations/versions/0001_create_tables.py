@@ -300,6 +300,31 @@ def upgrade() -> None:
         sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
     )
     op.create_table(
+        "recurring_series",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("card_id", sa.Text(), nullable=False),
+        sa.Column("merchant_id", sa.Text(), nullable=False),
+        sa.Column("frequency", sa.Text(), nullable=False),
+        sa.Column("typical_amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("expected_amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("price_rise_cents", sa.BigInteger(), nullable=True),
+        sa.Column("last_transaction_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["card_id"], ["cards.id"], name=op.f("fk_recurring_series_card_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["merchant_id"], ["merchants.id"], name=op.f("fk_recurring_series_merchant_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recurring_series")),
+    )
+    with op.batch_alter_table("recurring_series", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_recurring_series_card_id_merchant_id"),
+            ["card_id", "merchant_id"],
+            unique=False,
+        )
+
+    op.create_table(
         "spend_limits",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("card_id", sa.Text(), nullable=False),
