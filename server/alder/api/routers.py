@@ -1,4 +1,13 @@
-from alder.api import controls, health, limits, merchant_blocks, positions, travel_notices
+from alder.api import (
+    controls,
+    health,
+    limits,
+    merchant_blocks,
+    positions,
+    recurring,
+    transactions,
+    travel_notices,
+)
 
 ROUTERS = [
     health.router,
@@ -7,4 +16,6 @@ ROUTERS = [
     positions.router,
     limits.router,
     travel_notices.router,
+    transactions.router,
+    recurring.router,
 ]

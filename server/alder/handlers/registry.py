@@ -6,10 +6,12 @@ from functools import partial
 from alder.context import ServerContext
 from alder.handlers.card_settings import sync_card_settings
 from alder.handlers.push import send_push
+from alder.handlers.recurring import detect_recurring_series
 from alder.jobs.executor import JobExecutor, JobHandler
 
 # Each `run` takes the `ServerContext` first, then the payload's entries as keyword arguments.
 JOB_HANDLERS: dict[str, JobHandler] = {
+    "detect_recurring_series": JobHandler("analysis", detect_recurring_series),
     "sync_card_settings": JobHandler("processor", sync_card_settings),
     "send_push": JobHandler("push", send_push),
 }
