@@ -43,6 +43,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_merchants")),
     )
     op.create_table(
+        "throttle_counters",
+        sa.Column("scope", sa.Text(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("scope", "key", name=op.f("pk_throttle_counters")),
+    )
+    with op.batch_alter_table("throttle_counters", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_throttle_counters_expires_at"), ["expires_at"], unique=False
+        )
+
+    op.create_table(
         "users",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("username", sa.Text(), nullable=False),
@@ -67,6 +80,7 @@ def upgrade() -> None:
         "auth_sessions",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=True),
         sa.Column("device_name", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
@@ -99,6 +113,28 @@ def upgrade() -> None:
     with op.batch_alter_table("cards", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_cards_user_id"), ["user_id"], unique=False)
 
+    op.create_table(
+        "code_challenges",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("purpose", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=True),
+        sa.Column("throttle_key", sa.Text(), nullable=False),
+        sa.Column("code_seed", sa.Text(), nullable=True),
+        sa.Column("code_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_code_challenges_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_code_challenges")),
+    )
+    with op.batch_alter_table("code_challenges", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_code_challenges_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "known_devices",
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_known_devices_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "device_id", name=op.f("pk_known_devices")),
+    )
     op.create_table(
         "alerts",
         sa.Column("id", sa.Text(), nullable=False),
@@ -427,6 +463,18 @@ def upgrade() -> None:
             batch_op.f("ix_travel_notices_card_id_end_date"), ["card_id", "end_date"], unique=False
         )
 
+    op.create_table(
+        "wallet_tokens",
+        sa.Column("card_id", sa.Text(), nullable=False),
+        sa.Column("token_id", sa.Text(), nullable=False),
+        sa.Column("wallet", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=True),
+        sa.Column("was_added", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["card_id"], ["cards.id"], name=op.f("fk_wallet_tokens_card_id")),
+        sa.PrimaryKeyConstraint("card_id", "token_id", name=op.f("pk_wallet_tokens")),
+    )
     op.create_table(
         "limit_warnings",
         sa.Column("limit_id", sa.Text(), nullable=False),
