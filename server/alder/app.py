@@ -7,6 +7,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from alder.api.error_responses import ErrorResponse, add_error_handlers
+from alder.api.live_subscriptions import LiveSubscriptions
 from alder.api.request_limits import RequestLimitMiddleware
 from alder.api.routers import ROUTERS
 from alder.context import ServerContext
@@ -22,6 +23,8 @@ async def _run_background_services(app: FastAPI) -> AsyncIterator[None]:
     job_runner: JobRunner = app.state.job_runner
     with ExitStack() as stack:
         stack.callback(context.database.close)
+        context.event_bus.start(app.state.live_subscriptions.deliver_event)
+        stack.callback(context.event_bus.stop)
         job_runner.start()
         stack.callback(job_runner.stop)
         scheduler = create_scheduler(context, job_runner)
@@ -51,6 +54,7 @@ def create_app(context: ServerContext, job_runner: JobRunner) -> FastAPI:
     app = create_api()
     app.state.context = context
     app.state.job_runner = job_runner
+    app.state.live_subscriptions = LiveSubscriptions()
     context.database.add_commit_listener(JobReference, job_runner.dispatch_job)
     context.database.add_commit_listener(LiveEvent, context.event_bus.publish_event)
     return app

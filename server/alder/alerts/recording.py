@@ -6,10 +6,9 @@ from sqlalchemy import bindparam, insert, select
 from sqlalchemy.orm import Session
 
 from alder.alerts.details import AlertDetails
-from alder.alerts.models import Alert, AlertType
+from alder.alerts.models import Alert, AlertType, generate_alert_id
 from alder.auth.models import AuthSession
 from alder.core.live_events import emit_live_event
-from alder.core.models import generate_id
 from alder.devices.models import PushToken
 from alder.jobs.service import enqueue_job
 
@@ -35,7 +34,7 @@ def raise_alert(
     transaction_id: str | None = None,
 ) -> None:
     """Record an alert and enqueue one push for each device, so that each retries alone."""
-    alert_id = generate_id()
+    alert_id = generate_alert_id()
     connection = session.connection()
     connection.execute(
         _INSERT_ALERT,

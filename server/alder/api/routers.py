@@ -1,7 +1,11 @@
 from alder.api import (
+    alert_delivery,
+    alerts,
     controls,
     health,
+    insights,
     limits,
+    live,
     merchant_blocks,
     positions,
     recurring,
@@ -17,5 +21,9 @@ ROUTERS = [
     limits.router,
     travel_notices.router,
     transactions.router,
+    insights.router,
     recurring.router,
+    alerts.router,
+    alert_delivery.router,
+    live.router,
 ]

@@ -1,0 +1,108 @@
+"""The sentences of push notifications, as `str.format` templates by language."""
+
+from alder.users.models import Language
+
+_ENGLISH = {
+    "card": "{nickname} {last4}",
+    "card.unnamed": "Card ending in {last4}",
+    "purchase": "{amount} at {merchant}",
+    "purchase.unknown": "A purchase",
+    "purchase.located": "{purchase} ({location})",
+    "suspicious.title": "Was this you?",
+    "suspicious.body": "{purchase} looks unusual.",
+    "suspicious.body.unknown": "We noticed unusual activity on your card.",
+    "declined.title": "Declined: {purchase}",
+    "declined.body.issuer": "The card issuer declined it. None of your controls did.",
+    "purchase.body": "New purchase.",
+    "purchase.body.located": "New purchase in {location}.",
+    "overLimit.title.near": "Close to your limit",
+    "overLimit.title.reached": "Limit reached",
+    "overLimit.title.exceeded": "Over your limit",
+    "overLimit.body.daily": "{scope} limit: {used} of {limit} used today.",
+    "overLimit.body.monthly": "{scope} limit: {used} of {limit} used this month.",
+    "locationUnverified.title": "Location not checked",
+    "locationUnverified.body": "{purchase} was approved. We couldn’t check that it was near "
+    "your phone.",
+    "postedWhileBlocked.title": "Charged despite your controls",
+    "postedWhileBlocked.body": "{purchase} was charged without our approval.",
+    "walletAdded.title": "Did you add your card to {wallet}?",
+    "walletAdded.body": "Your card can now pay from {device}.",
+    "wallet.apple": "Apple Wallet",
+    "wallet.google": "Google Wallet",
+    "wallet.unknown": "a wallet",
+    "device.unknown": "a new device",
+    "rule.closed": "This card is closed.",
+    "rule.frozen": "Your card is frozen.",
+    "rule.merchant": "You blocked this merchant.",
+    "rule.online": "Online purchases are off.",
+    "rule.international": "International purchases are off ({destination}).",
+    "rule.region": "Outside your region ({destination}).",
+    "rule.nearPhone": "{distance} km from your phone; you allow {radius} km.",
+    "rule.category": "You blocked {category}.",
+    "rule.limit": "{scope} limit: {used} of {limit} used; this was {amount}.",
+    "rule.limit.perTxn": "{scope} limit: {limit} per purchase; this was {amount}.",
+}
+
+_FRENCH = {
+    "card": "{nickname} {last4}",
+    "card.unnamed": "Carte se terminant par {last4}",
+    "purchase": "{amount} chez {merchant}",
+    "purchase.unknown": "Un achat",
+    "purchase.located": "{purchase} ({location})",
+    "suspicious.title": "Était-ce vous\u00a0?",
+    "suspicious.body": "Achat inhabituel\u00a0: {purchase}.",
+    "suspicious.body.unknown": "Nous avons remarqué une activité inhabituelle sur votre carte.",
+    "declined.title": "Refusé\u00a0: {purchase}",
+    "declined.body.issuer": "L’émetteur de la carte l’a refusé. Vos contrôles ne sont pas en "
+    "cause.",
+    "purchase.body": "Nouvel achat.",
+    "purchase.body.located": "Nouvel achat à {location}.",
+    "overLimit.title.near": "Plafond bientôt atteint",
+    "overLimit.title.reached": "Plafond atteint",
+    "overLimit.title.exceeded": "Plafond dépassé",
+    "overLimit.body.daily": "Plafond {scope}\u00a0: {used} utilisés sur {limit} aujourd’hui.",
+    "overLimit.body.monthly": "Plafond {scope}\u00a0: {used} utilisés sur {limit} ce mois-ci.",
+    "locationUnverified.title": "Position non vérifiée",
+    "locationUnverified.body": "Achat accepté\u00a0: {purchase}. Nous n’avons pas pu vérifier "
+    "qu’il a eu lieu près de votre téléphone.",
+    "postedWhileBlocked.title": "Débité malgré vos contrôles",
+    "postedWhileBlocked.body": "Débité sans notre accord\u00a0: {purchase}.",
+    "walletAdded.title": "Avez-vous ajouté votre carte à {wallet}\u00a0?",
+    "walletAdded.body": "Votre carte peut désormais payer depuis {device}.",
+    "wallet.apple": "Cartes d’Apple",
+    "wallet.google": "Google Wallet",
+    "wallet.unknown": "un portefeuille",
+    "device.unknown": "un nouvel appareil",
+    "rule.closed": "Cette carte est résiliée.",
+    "rule.frozen": "Votre carte est gelée.",
+    "rule.merchant": "Vous avez bloqué ce commerçant.",
+    "rule.online": "Les achats en ligne sont désactivés.",
+    "rule.international": "Les achats à l’étranger sont désactivés ({destination}).",
+    "rule.region": "Hors de votre région ({destination}).",
+    "rule.nearPhone": "À {distance}\u00a0km de votre téléphone\u00a0; vous autorisez "
+    "{radius}\u00a0km.",
+    "rule.category": "Vous avez bloqué la catégorie {category}.",
+    "rule.limit": "Plafond {scope}\u00a0: {used} utilisés sur {limit}\u00a0; cet achat était de "
+    "{amount}.",
+    "rule.limit.perTxn": "Plafond {scope}\u00a0: {limit} par achat\u00a0; cet achat était de "
+    "{amount}.",
+}
+
+TEMPLATES: dict[Language, dict[str, str]] = {"en": _ENGLISH, "fr": _FRENCH}
+
+CATEGORY_NAMES: dict[str, dict[Language, str]] = {
+    "gas": {"en": "Gas", "fr": "Carburant"},
+    "grocery": {"en": "Groceries", "fr": "Épicerie"},
+    "restaurants": {"en": "Restaurants", "fr": "Restaurants"},
+    "entertainment": {"en": "Entertainment", "fr": "Loisirs"},
+    "travel": {"en": "Travel", "fr": "Voyages"},
+    "departmentStores": {"en": "Department stores", "fr": "Grands magasins"},
+    "atm": {"en": "ATM", "fr": "Retraits"},
+    "gambling": {"en": "Gambling", "fr": "Jeux d’argent"},
+    "transport": {"en": "Transport", "fr": "Transports"},
+    "health": {"en": "Health", "fr": "Santé"},
+    "utilities": {"en": "Utilities", "fr": "Factures"},
+    "shopping": {"en": "Shopping", "fr": "Boutiques"},
+    "services": {"en": "Services", "fr": "Services"},
+    "other": {"en": "Other", "fr": "Autre"},
+}
