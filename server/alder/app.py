@@ -7,6 +7,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from alder.api.error_responses import ErrorResponse, add_error_handlers
+from alder.api.hashing_limits import HashingSemaphores
 from alder.api.live_subscriptions import LiveSubscriptions
 from alder.api.request_limits import RequestLimitMiddleware
 from alder.api.routers import ROUTERS
@@ -54,6 +55,7 @@ def create_app(context: ServerContext, job_runner: JobRunner) -> FastAPI:
     app = create_api()
     app.state.context = context
     app.state.job_runner = job_runner
+    app.state.hashing_semaphores = HashingSemaphores()
     app.state.live_subscriptions = LiveSubscriptions()
     context.database.add_commit_listener(JobReference, job_runner.dispatch_job)
     context.database.add_commit_listener(LiveEvent, context.event_bus.publish_event)

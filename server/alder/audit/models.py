@@ -15,6 +15,7 @@ AuditAction = Literal[
     "passwordReset",
     "userUnlocked",
     "userDisabled",
+    "userEnabled",
     "timeZoneChanged",
     "alertPreferencesChanged",
     "cardLinked",
@@ -38,10 +39,11 @@ AuditAction = Literal[
     "walletAdded",
     "walletRemoved",
 ]
+AuditActor = Literal["cardholder", "issuer"]
 
 
 class AuditEvent(Base):
-    """A security change. Rows are only ever inserted."""
+    """A security change. Database triggers refuse to update or delete a row."""
 
     __tablename__ = "audit_events"
     __table_args__ = (Index(None, "user_id", "id"),)
@@ -50,7 +52,7 @@ class AuditEvent(Base):
     user_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
     card_id: Mapped[str | None] = mapped_column(ForeignKey("cards.id"))
     action: Mapped[AuditAction]
-    actor: Mapped[Literal["cardholder", "issuer"]]
+    actor: Mapped[AuditActor]
     device_name: Mapped[str | None]
     details: Mapped[dict[str, Any]]
     created_at: Mapped[datetime]

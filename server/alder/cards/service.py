@@ -1,11 +1,20 @@
-from datetime import datetime
+from datetime import datetime, timedelta
+from typing import Literal
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from alder.cards.models import Card
 from alder.core.errors import ConflictError, NotFoundError
 from alder.jobs.service import enqueue_job
+
+FreezeConfirmation = Literal["pending", "overdue", "confirmed"]
+
+FREEZE_CONFIRMATION_TIMEOUT = timedelta(minutes=1)
+
+_SELECT_USER_CARDS = (
+    select(Card).where(Card.user_id == bindparam("user_id")).order_by(Card.created_at, Card.id)
+)
 
 
 def get_card(session: Session, *, user_id: str, card_id: str) -> Card:
@@ -39,6 +48,12 @@ def lock_open_card(session: Session, *, user_id: str, card_id: str) -> Card:
     return card
 
 
+def list_cards(session: Session, *, user_id: str) -> list[Card]:
+    """Return the user's cards in the order of linking, closed cards last."""
+    cards = session.scalars(_SELECT_USER_CARDS, {"user_id": user_id})
+    return sorted(cards, key=lambda card: card.status == "closed")
+
+
 def list_card_ids(session: Session, *, user_id: str, card_id: str | None = None) -> list[str]:
     """Return the ids that an optional `cardId` filter selects among the user's cards."""
     card_ids = list(session.scalars(select(Card.id).where(Card.user_id == user_id)))
@@ -54,6 +69,15 @@ def set_card_frozen(card: Card, *, is_frozen: bool, now: datetime) -> None:
     card.status = "frozen" if is_frozen else "active"
     card.frozen_at = now if is_frozen else None
     card.frozen_settings_version = card.settings_version + 1 if is_frozen else None
+
+
+def get_freeze_confirmation(card: Card, now: datetime) -> FreezeConfirmation | None:
+    """Return whether the processor holds the card's freeze, or None for a card without one."""
+    if card.status != "frozen" or card.frozen_at is None:
+        return None
+    if card.confirmed_settings_version >= (card.frozen_settings_version or 0):
+        return "confirmed"
+    return "overdue" if now - card.frozen_at >= FREEZE_CONFIRMATION_TIMEOUT else "pending"
 
 
 def mirror_card_settings(session: Session, card: Card) -> None:

@@ -4,6 +4,7 @@ from dataclasses import replace
 from functools import partial
 
 from alder.context import ServerContext
+from alder.handlers.account_mails import send_code_mail, send_notice_mail
 from alder.handlers.card_settings import sync_card_settings
 from alder.handlers.push import send_push
 from alder.handlers.recurring import detect_recurring_series
@@ -14,6 +15,8 @@ JOB_HANDLERS: dict[str, JobHandler] = {
     "detect_recurring_series": JobHandler("analysis", detect_recurring_series),
     "sync_card_settings": JobHandler("processor", sync_card_settings),
     "send_push": JobHandler("push", send_push),
+    "send_code_mail": JobHandler("mail", send_code_mail),
+    "send_notice_mail": JobHandler("mail", send_notice_mail),
 }
 
 
