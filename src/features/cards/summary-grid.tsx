@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from '@/shared/theme/icon-name';
+import type { Tone } from '@/shared/theme/tokens';
+import { Icon } from '@/shared/ui/icon';
+import { IconCircle } from '@/shared/ui/icon-circle';
+import { PressableSurface } from '@/shared/ui/surface';
+import { Text } from '@/shared/ui/text';
+import { useStackedLayout } from '@/shared/ui/use-stacked-layout';
+
+export interface SummaryEntry {
+  icon: IconName;
+  title: string;
+  /** The current setting in one line. */
+  summary: { text: string; tone?: Tone } | undefined;
+  /** Says what the entry is for while `summary` is unavailable. */
+  description: string;
+  onPress: () => void;
+}
+
+/** Entries to a card's settings in two columns, or one at large font scales. */
+export function SummaryGrid({ entries }: { entries: SummaryEntry[] }): ReactElement {
+  const isStacked = useStackedLayout();
+  return (
+    <View className={`gap-3 ${isStacked ? '' : 'flex-row flex-wrap'}`}>
+      {entries.map(({ icon, title, summary, description, onPress }) => (
+        <PressableSurface
+          key={title}
+          accessibilityLabel={`${title}, ${summary?.text ?? description}`}
+          onPress={onPress}
+          className={`p-4 ${isStacked ? '' : 'grow basis-2/5'}`}
+        >
+          <View className="mb-2.5 flex-row items-center justify-between">
+            <IconCircle icon={icon} size="sm" />
+            <Icon name="chevron-forward" size={16} tone="muted" />
+          </View>
+          <Text variant="headline">{title}</Text>
+          <Text variant="footnote" tone={summary?.tone}>
+            {summary?.text ?? description}
+          </Text>
+        </PressableSurface>
+      ))}
+    </View>
+  );
+}
