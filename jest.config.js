@@ -30,6 +30,7 @@ function createProject(platform) {
       '\\.css$': '<rootDir>/tests/support/empty-stylesheet.js',
       '^@/(.*)$': '<rootDir>/src/$1',
     },
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
@@ -39,11 +40,16 @@ function createProject(platform) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/tests/support/setup-hermes-intl.ts',
     ],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setup-native-modules.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/setup-native-modules.ts',
+      '<rootDir>/tests/support/setup-test-isolation.ts',
+    ],
   };
 }
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 60_000,
+  globalSetup: '<rootDir>/tests/support/global-setup.js',
+  globalTeardown: '<rootDir>/tests/support/global-teardown.js',
+  testTimeout: 90_000,
 };

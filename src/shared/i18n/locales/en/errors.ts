@@ -1,1 +1,32 @@
-export default {};
+export default {
+  unknown: 'Something went wrong. Please try again.',
+  retryAfter_one: 'Try again in {{count}} minute.',
+  retryAfter_other: 'Try again in {{count}} minutes.',
+  /** By `ApiError.code`. */
+  codes: {
+    network: 'We can’t reach Alder. Check your connection and try again.',
+    timeout: 'This is taking too long. Please try again.',
+    unexpected_response: 'Alder is unavailable right now. Please try again in a moment.',
+    internal_error: 'Something went wrong on our side. Please try again.',
+    unauthorized: 'Your session has ended. Please sign in again.',
+    not_found: 'We couldn’t find this. It may have been removed.',
+    invalid_input: 'Something you entered isn’t valid. Check it and try again.',
+    invalid_credentials: 'That username or password isn’t right.',
+    invalid_password: 'That password isn’t right.',
+    invalid_code: 'That code isn’t right. Check the latest email.',
+    code_expired: 'That code has expired. Ask for a new one.',
+    challenge_expired: 'That took too long. Please start again.',
+    account_locked: 'There were too many failed attempts.',
+    throttled: 'There were too many attempts.',
+    password_too_short: 'That password is too short.',
+    password_too_long: 'That password is too long.',
+    password_too_common: 'That password is too easy to guess. Choose another.',
+    card_not_verified: 'Those details don’t match any of your cards. Check them and try again.',
+    card_closed: 'This card is closed and can’t be changed.',
+    card_not_active: 'This card isn’t active.',
+    verification_required: 'Confirm it’s you with a new code first.',
+    processor_unavailable: 'The card network isn’t answering. Please try again in a moment.',
+    server_busy: 'Alder is busy right now. Please try again in a moment.',
+    too_large: 'What you entered is too long.',
+  },
+};

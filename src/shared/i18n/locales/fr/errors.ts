@@ -1,1 +1,32 @@
-export default {};
+export default {
+  unknown: 'Une erreur s’est produite. Veuillez réessayer.',
+  retryAfter_one: 'Réessayez dans {{count}} minute.',
+  retryAfter_other: 'Réessayez dans {{count}} minutes.',
+  codes: {
+    network: 'Alder est injoignable. Vérifiez votre connexion et réessayez.',
+    timeout: 'La réponse tarde trop. Veuillez réessayer.',
+    unexpected_response: 'Alder est indisponible pour le moment. Réessayez dans un instant.',
+    internal_error: 'Une erreur s’est produite de notre côté. Veuillez réessayer.',
+    unauthorized: 'Votre session a pris fin. Veuillez vous reconnecter.',
+    not_found: 'Cet élément est introuvable. Il a peut-être été supprimé.',
+    invalid_input: 'Une information saisie n’est pas valide. Vérifiez-la et réessayez.',
+    invalid_credentials: 'L’identifiant ou le mot de passe est incorrect.',
+    invalid_password: 'Ce mot de passe est incorrect.',
+    invalid_code: 'Ce code est incorrect. Vérifiez le dernier e-mail reçu.',
+    code_expired: 'Ce code a expiré. Demandez-en un nouveau.',
+    challenge_expired: 'Le délai est dépassé. Veuillez recommencer.',
+    account_locked: 'Trop de tentatives ont échoué.',
+    throttled: 'Il y a eu trop de tentatives.',
+    password_too_short: 'Ce mot de passe est trop court.',
+    password_too_long: 'Ce mot de passe est trop long.',
+    password_too_common: 'Ce mot de passe est trop facile à deviner. Choisissez-en un autre.',
+    card_not_verified:
+      'Ces informations ne correspondent à aucune de vos cartes. Vérifiez-les et réessayez.',
+    card_closed: 'Cette carte est clôturée et ne peut plus être modifiée.',
+    card_not_active: 'Cette carte n’est pas active.',
+    verification_required: 'Confirmez d’abord votre identité avec un nouveau code.',
+    processor_unavailable: 'Le réseau de cartes ne répond pas. Réessayez dans un instant.',
+    server_busy: 'Alder est très sollicité. Réessayez dans un instant.',
+    too_large: 'Votre saisie est trop longue.',
+  },
+};

@@ -1,0 +1,17 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from '../package.json';
+
+/** Enough for the browser preview. A development build of the root config also loads this entry. */
+const config: ExpoConfig = {
+  name: 'Alder',
+  slug: 'alder',
+  version,
+  scheme: 'alder',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  web: { output: 'single' },
+  extra: { serverPort: process.env.ALDER_PORT ?? '8000' },
+};
+
+export default config;

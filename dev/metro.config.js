@@ -1,0 +1,18 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const repositoryRoot = path.dirname(__dirname);
+
+// This directory is a second Expo project that shares the repository's source and packages.
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [repositoryRoot];
+config.resolver.nodeModulesPaths = [path.join(repositoryRoot, 'node_modules')];
+
+module.exports = withNativeWind(config, {
+  input: path.join(repositoryRoot, 'src/global.css'),
+  configPath: path.join(repositoryRoot, 'tailwind.config'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

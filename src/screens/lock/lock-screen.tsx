@@ -1,0 +1,112 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { z } from 'zod';
+
+import { AuthErrorNotice } from '@/features/auth/auth-error-notice';
+import { useUnlockWithPassword } from '@/features/auth/auth-mutations';
+import { createPasswordSchema } from '@/features/auth/auth-schemas';
+import { BiometricFailureNotice } from '@/features/auth/biometric-failure-notice';
+import { PasswordField } from '@/features/auth/password-field';
+import { SignOutSheet } from '@/features/auth/sign-out-sheet';
+import { useBiometricUnlock } from '@/features/auth/use-biometric-unlock';
+import { useProfile } from '@/shared/profile/profile-queries';
+import { Button, ButtonRow } from '@/shared/ui/button';
+import { EmptyState } from '@/shared/ui/empty-state';
+import { ScreenFrame } from '@/shared/ui/screen-frame';
+import { SupportCallButton } from '@/shared/ui/support-call-button';
+
+/** Keeps the keyboard and Android's back button from reaching the screens under the lock. */
+function useInputIsolation(): void {
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
+export function LockScreen(): ReactElement {
+  const { t } = useTranslation('auth');
+  const name = useProfile().data?.displayName.split(' ')[0];
+  const { method, isAvailable, result, showPrompt } = useBiometricUnlock();
+  const passwordUnlock = useUnlockWithPassword();
+  const [isPasswordRequested, setIsPasswordRequested] = useState(false);
+  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(z.object({ password: createPasswordSchema(t) })),
+    defaultValues: { password: '' },
+  });
+  const submitForm = form.handleSubmit((values) => passwordUnlock.mutate(values));
+  useInputIsolation();
+
+  const hasPasswordField =
+    !isAvailable || isPasswordRequested || result === 'failed' || result === 'unavailable';
+
+  const biometricButton =
+    isAvailable && method ? (
+      <Button
+        icon={method.icon}
+        variant={hasPasswordField ? 'secondary' : 'primary'}
+        label={t('lock.unlockWith', { method: method.name })}
+        onPress={showPrompt}
+      />
+    ) : null;
+
+  const footer = hasPasswordField ? (
+    <>
+      <Button label={t('lock.submit')} loading={passwordUnlock.isPending} onPress={submitForm} />
+      {biometricButton}
+    </>
+  ) : (
+    <>
+      {biometricButton}
+      <Button
+        variant="secondary"
+        label={t('lock.usePassword')}
+        onPress={() => setIsPasswordRequested(true)}
+      />
+    </>
+  );
+
+  return (
+    <View testID="lock-screen" className="flex-1">
+      <ScreenFrame footer={footer}>
+        <ButtonRow>
+          <SupportCallButton variant="text" size="sm" className="-ml-3 mr-auto" />
+          <Button
+            variant="text"
+            size="sm"
+            className="-mr-3"
+            label={t('signOut.confirm')}
+            onPress={() => setIsSignOutVisible(true)}
+          />
+        </ButtonRow>
+        <EmptyState
+          icon="lock-closed"
+          title={name ? t('lock.titleWithName', { name }) : t('lock.title')}
+          message={t('lock.message')}
+        />
+        {passwordUnlock.isIdle ? <BiometricFailureNotice result={result} /> : null}
+        <AuthErrorNotice error={passwordUnlock.error} />
+        {hasPasswordField ? (
+          <PasswordField
+            control={form.control}
+            name="password"
+            label={t('fields.password')}
+            autoFocus={isPasswordRequested}
+            onSubmitEditing={() => submitForm()}
+          />
+        ) : null}
+      </ScreenFrame>
+      <SignOutSheet visible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
+    </View>
+  );
+}
