@@ -39,7 +39,8 @@ const SwitchTrack = memo(function SwitchTrack({ isOn, tone, disabled }: SwitchTr
         trackOffStyle={styles.track}
         thumbOnStyle={styles.thumb}
         thumbOffStyle={styles.thumb}
-        animationSpeed={isMotionReduced ? 0 : durations.fast}
+        // A duration of 0 would finish, and set state, during the library's render.
+        animationSpeed={isMotionReduced ? 1 : durations.fast}
         useNativeDriver={Platform.OS !== 'web'}
       />
     </View>

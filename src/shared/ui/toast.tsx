@@ -69,7 +69,11 @@ function ToastContent({ isVisible, hide, props }: ToastConfigParams<ToastOptions
   );
 }
 
-const toastConfig: ToastConfig = { message: (params) => <ToastContent {...params} /> };
+const toastConfig: ToastConfig = {
+  message: (params) => <ToastContent {...params} />,
+  // Until the first toast, the library mounts an empty, focusable toast of its default type.
+  success: () => null,
+};
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
