@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 import type {
   ProvisioningResult,
   WalletIssuer,
@@ -7,6 +5,7 @@ import type {
   WalletStatus,
   WalletVendor,
 } from '@/shared/platform/wallet';
+import { Platform } from 'react-native';
 
 import { FakeWalletButton } from './fake-wallet-button';
 import type { PresetOutcome, SystemDialogs } from './system-dialogs';

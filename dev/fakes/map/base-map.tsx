@@ -1,11 +1,10 @@
+import type { ScreenPoint } from '@/shared/platform/cluster-layout';
+import { fontFamilies } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/use-theme';
 import { geoPath, type GeoProjection } from 'd3-geo';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
-
-import type { ScreenPoint } from '@/shared/platform/cluster-layout';
-import { fontFamilies } from '@/shared/theme/tokens';
-import { useTheme } from '@/shared/theme/use-theme';
 
 import { type Bounds, loadAtlas, selectVisibleShapes, type Shape } from './atlas';
 import { CITIES } from './cities';

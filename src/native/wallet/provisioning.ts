@@ -1,9 +1,9 @@
-import type { WalletCardDetails, WalletIssuer } from '@/shared/platform/wallet';
+import type { ProvisioningDetails, WalletIssuer } from '@/shared/platform/wallet';
 
 export type ProvisioningContext = {
   issuer: WalletIssuer;
   cardId: string;
-  card: WalletCardDetails;
+  card: ProvisioningDetails;
 };
 
 /** Long enough to read the terms and pass an identity check in the sheet. */

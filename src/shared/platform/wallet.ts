@@ -7,7 +7,7 @@ export type WalletStatus = 'notAdded' | 'pending' | 'needsActivation' | 'active'
 
 export type ProvisioningResult = 'added' | 'cancelled' | 'failed';
 
-export type WalletCardDetails = {
+export type ProvisioningDetails = {
   cardholderName: string;
   last4: string;
   network: string;
@@ -48,7 +48,7 @@ export type GoogleProvisioningPayload = {
 
 /** The server's side of provisioning. Each method rejects when the server refuses. */
 export type WalletIssuer = {
-  getCardDetails(cardId: string): Promise<WalletCardDetails>;
+  getCardDetails(cardId: string): Promise<ProvisioningDetails>;
   createApplePayload(
     cardId: string,
     request: AppleProvisioningRequest,
