@@ -6,6 +6,7 @@ import { FreezeProblemNotice } from '@/features/cards/freeze-problem-notice';
 import { FreezeSheet } from '@/features/cards/freeze-sheet';
 import { RecurringPolicy } from '@/features/cards/recurring-policy';
 import { useFreezeControl } from '@/features/cards/use-freeze-control';
+import { useUpcomingCharges } from '@/features/recurring/upcoming-charges';
 import { IconCircle } from '@/shared/ui/icon-circle';
 import { RowGroup } from '@/shared/ui/surface';
 import { SwitchRow } from '@/shared/ui/switch';
@@ -13,7 +14,7 @@ import { SwitchRow } from '@/shared/ui/switch';
 export function FreezeSection({ card }: { card: Card }): ReactElement {
   const { t } = useTranslation('cards');
   const freezeControl = useFreezeControl(card);
-  const upcomingCharges = undefined;
+  const upcomingCharges = useUpcomingCharges(card.id);
   const isFrozen = card.status === 'frozen';
   const description = t(isFrozen ? 'freeze.frozenDescription' : 'freeze.activeDescription');
 

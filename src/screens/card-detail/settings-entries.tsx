@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SummaryGrid } from '@/features/cards/summary-grid';
+import { useRecurringSummary } from '@/features/recurring/use-recurring-summary';
 
 export function SettingsEntries({ cardId }: { cardId: string }): ReactElement {
   const { t } = useTranslation('cards');
@@ -10,7 +11,7 @@ export function SettingsEntries({ cardId }: { cardId: string }): ReactElement {
   const entries = [
     { name: 'controls', icon: 'options', route: 'Controls', summary: undefined },
     { name: 'limits', icon: 'speedometer', route: 'Limits', summary: undefined },
-    { name: 'recurring', icon: 'repeat', route: 'Recurring', summary: undefined },
+    { name: 'recurring', icon: 'repeat', route: 'Recurring', summary: useRecurringSummary(cardId) },
     { name: 'travel', icon: 'airplane', route: 'TravelNotices', summary: undefined },
   ] as const;
 

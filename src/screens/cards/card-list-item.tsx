@@ -5,6 +5,7 @@ import { CardTile } from '@/features/cards/card-tile';
 import { FreezeProblemNotice } from '@/features/cards/freeze-problem-notice';
 import { FreezeSheet } from '@/features/cards/freeze-sheet';
 import { useFreezeControl } from '@/features/cards/use-freeze-control';
+import { useUpcomingCharges } from '@/features/recurring/upcoming-charges';
 
 interface CardListItemProps {
   card: Card;
@@ -14,7 +15,7 @@ interface CardListItemProps {
 
 export function CardListItem({ card, ...tileProps }: CardListItemProps): ReactElement {
   const freezeControl = useFreezeControl(card);
-  const upcomingCharges = undefined;
+  const upcomingCharges = useUpcomingCharges(card.id);
   return (
     <>
       <CardTile card={card} freezeControl={freezeControl} {...tileProps} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCards } from '@/features/cards/card-queries';
 import { CardTileSkeleton } from '@/features/cards/card-tile';
 import { ClosedCardNotice } from '@/features/cards/closed-card-notice';
+import { LatestTransactions } from '@/features/transactions/latest-transactions';
 import type { TabScreenProps } from '@/shared/routes/routes';
 import { IconButton } from '@/shared/ui/icon-button';
 import { QueryView } from '@/shared/ui/query-view';
@@ -58,6 +59,7 @@ export function CardsScreen({ navigation }: TabScreenProps<'Cards'>): ReactEleme
               />
             ))}
             {cards.every(({ status }) => status === 'closed') ? <ClosedCardNotice /> : null}
+            <LatestTransactions />
           </>
         )}
       </QueryView>
