@@ -2,6 +2,7 @@ from alder.api import (
     alert_delivery,
     alerts,
     audit_events,
+    card_checks,
     cards,
     controls,
     health,
@@ -10,9 +11,11 @@ from alder.api import (
     live,
     logos,
     merchant_blocks,
+    overrides,
     password_reset,
     passwords,
     positions,
+    processor,
     profile,
     recurring,
     sessions,
@@ -24,6 +27,8 @@ from alder.api import (
 )
 
 ROUTERS = [
+    # First, because routes are matched in order and this one is in the path of every purchase.
+    processor.router,
     health.router,
     sign_in.router,
     sessions.router,
@@ -37,6 +42,8 @@ ROUTERS = [
     merchant_blocks.router,
     positions.router,
     limits.router,
+    overrides.router,
+    card_checks.router,
     travel_notices.router,
     subscription_checks.router,
     transactions.router,

@@ -9,6 +9,7 @@ from alder.rules.types import Category, Channel, DeclineReason
 
 TransactionStatus = Literal["pending", "posted", "declined", "reversed"]
 TransactionType = Literal["purchase", "refund"]
+SpendDimension = Literal["total", "category", "location"]
 
 ONLINE_LOCATION_KEY = "online"
 UNKNOWN_LOCATION_KEY = "unknown"
@@ -102,3 +103,22 @@ class CardMerchant(Base):
     stores_card: Mapped[bool]
     is_ignored: Mapped[bool] = mapped_column(default=False)
     """The cardholder hid the merchant from the Recurring screen."""
+
+
+class DailySpend(Base):
+    """The sums over a card's posted transactions of one UTC day and one group."""
+
+    __tablename__ = "daily_spend"
+    __table_args__ = ({"sqlite_with_rowid": False},)
+
+    card_id: Mapped[str] = mapped_column(ForeignKey("cards.id"), primary_key=True)
+    dimension: Mapped[SpendDimension] = mapped_column(primary_key=True)
+    day_start: Mapped[datetime] = mapped_column(primary_key=True)
+    group_key: Mapped[str] = mapped_column(primary_key=True)
+    amount_cents: Mapped[int]
+    transaction_count: Mapped[int]
+    purchase_count: Mapped[int]
+    located_count: Mapped[int]
+    """The number of transactions with coordinates, which divides `lat_sum` and `lng_sum`."""
+    lat_sum: Mapped[float]
+    lng_sum: Mapped[float]
