@@ -1,5 +1,6 @@
 """`python -m dev.server`: the real server with a simulated processor, mailbox and push service."""
 
+import asyncio
 import logging
 from typing import Annotated
 
@@ -9,6 +10,7 @@ import uvicorn
 from alder.core.logging import configure_logging
 from dev.server.access import allow_preview_origins
 from dev.server.app import DevSettings, create_dev_app
+from dev.server.demo.seeding import has_demo_data, is_demo_data_complete, seed_demo_data
 from dev.server.storage import UnusableDatabaseError
 
 KEEP_ALIVE_TIMEOUT_SECONDS = 3600
@@ -31,6 +33,12 @@ def run_server(
     except UnusableDatabaseError as error:
         typer.echo(error, err=True)
         raise typer.Exit(1) from None
+
+    if demo_data and not has_demo_data(app.state.simulator):
+        typer.echo("Creating the demo data.")
+        asyncio.run(seed_demo_data(app))
+    elif demo_data and not is_demo_data_complete(app.state.simulator):
+        typer.echo("The demo data is incomplete. Delete the database to recreate it.", err=True)
 
     typer.echo(f"Processor simulator and test logins: http://localhost:{settings.port}/dev")
     uvicorn.run(

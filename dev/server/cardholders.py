@@ -4,10 +4,9 @@ import secrets
 from dataclasses import asdict, dataclass
 from pathlib import Path
 
-import bcrypt
-
 from alder.context import ServerContext
-from alder.users.models import User
+from alder.users.passwords import hash_password
+from alder.users.service import create_user, normalize_username
 from dev.server.storage import Journal
 
 
@@ -32,17 +31,16 @@ class CardholderRegistry:
         }
 
     def create_login(self, login: Login) -> None:
-        password_hash = bcrypt.hashpw(login.password.encode(), bcrypt.gensalt(4)).decode()
+        password_hash = hash_password(login.password, rounds=self._context.settings.bcrypt_rounds)
         with self._context.database.write() as session:
-            session.add(
-                User(
-                    username=login.username,
-                    auth_subject=login.username,
-                    display_name=login.display_name,
-                    email=login.email,
-                    password_hash=password_hash,
-                    created_at=self._context.clock.get_now(),
-                )
+            create_user(
+                session,
+                username=login.username,
+                auth_subject=login.username,
+                display_name=login.display_name,
+                email=login.email,
+                password_hash=password_hash,
+                now=self._context.clock.get_now(),
             )
         self._journal.append_records(asdict(login))
         self._logins[login.username] = login
@@ -57,7 +55,7 @@ class CardholderRegistry:
         return login
 
     def find_login(self, username: str) -> Login | None:
-        return self._logins.get(username.strip().lower())
+        return self._logins.get(normalize_username(username))
 
     def list_logins(self) -> list[Login]:
         return list(self._logins.values())

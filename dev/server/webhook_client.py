@@ -43,8 +43,7 @@ class WebhookClient:
 
     async def upload_logo(self, merchant_id: str, png: bytes) -> httpx.Response:
         path = f"/processor/merchants/{merchant_id}/logo"
-        form = httpx.Request("PUT", path, files={"file": ("logo.png", png, "image/png")})
-        return await self._send_signed("PUT", path, form.read(), form.headers["content-type"])
+        return await self._send_signed("PUT", path, png, "image/png")
 
     async def _send_json(self, path: str, body: bytes) -> httpx.Response:
         return await self._send_signed("POST", path, body, "application/json")
