@@ -1,1 +1,56 @@
-export default {};
+export default {
+  title: 'Recurring',
+  monthlyTotal: 'Expected each month',
+  subscriptions_one: '{{count}} subscription',
+  subscriptions_other: '{{count}} subscriptions',
+  storingMerchants_one: '{{count}} merchant holds your card',
+  storingMerchants_other: '{{count}} merchants hold your card',
+  summary: { monthlyTotal: '{{amount}} a month', none: 'None found' },
+  frequencies: { weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
+  nextDate: 'Next {{date}}',
+  dueDate: 'Was due {{date}}',
+  lastDate: 'last {{date}}',
+  lastCharge: 'Last charge {{amount}}, {{date}}',
+  noCharge: 'No charges yet',
+  cardStored: 'Card stored',
+  priceRise: 'Up {{amount}}',
+  groups: {
+    upcoming: 'Coming up',
+    cardOnFile: 'Also hold your card',
+    blocked: 'Blocked',
+    inactive: 'Inactive',
+    ignored: 'Ignored',
+  },
+  groupNotes: {
+    cardOnFile: 'They saved your card details but don’t charge on a schedule.',
+    blocked: 'New charges are declined. Blocking doesn’t cancel a contract.',
+    inactive: 'These used to charge regularly and seem to have stopped.',
+    ignored: 'Ignoring only hides a merchant and leaves it out of the total. Its charges continue.',
+  },
+  showIgnored_one: 'Show {{count}}',
+  showIgnored_other: 'Show {{count}}',
+  hideIgnored: 'Hide',
+  sheet: {
+    priceRise: 'The price went up from {{previous}} to {{current}}.',
+    typicalAmount: 'Typical amount',
+    lastCharge: 'Last charge',
+    nextCharge: 'Next expected',
+    seeCharges: 'See all charges',
+  },
+  ignore: {
+    title: 'Ignore',
+    subtitle: 'Hides it here. Its charges continue.',
+    done: '{{name}} is hidden. Its charges continue.',
+  },
+  unignore: {
+    title: 'Stop ignoring',
+    subtitle: 'Puts it back in the list.',
+    done: '{{name}} is back in the list.',
+  },
+  empty: {
+    title: 'No recurring payments yet',
+    message:
+      'Subscriptions show up here after three regular charges, along with any merchant that saves your card.',
+    action: 'See transactions',
+  },
+};

@@ -1,1 +1,57 @@
-export default {};
+export default {
+  title: 'Paiements récurrents',
+  monthlyTotal: 'Prévu chaque mois',
+  subscriptions_one: '{{count}} abonnement',
+  subscriptions_other: '{{count}} abonnements',
+  storingMerchants_one: '{{count}} commerçant conserve votre carte',
+  storingMerchants_other: '{{count}} commerçants conservent votre carte',
+  summary: { monthlyTotal: '{{amount}} par mois', none: 'Aucun' },
+  frequencies: { weekly: 'Par semaine', monthly: 'Par mois', yearly: 'Par an' },
+  nextDate: 'Prochain le {{date}}',
+  dueDate: 'Attendu le {{date}}',
+  lastDate: 'dernier le {{date}}',
+  lastCharge: 'Dernier débit de {{amount}} le {{date}}',
+  noCharge: 'Aucun débit',
+  cardStored: 'Carte enregistrée',
+  priceRise: 'Hausse de {{amount}}',
+  groups: {
+    upcoming: 'À venir',
+    cardOnFile: 'Conservent aussi votre carte',
+    blocked: 'Bloqués',
+    inactive: 'Inactifs',
+    ignored: 'Ignorés',
+  },
+  groupNotes: {
+    cardOnFile: 'Ils ont enregistré votre carte, mais ne la débitent pas à date fixe.',
+    blocked: 'Les nouveaux débits sont refusés. Bloquer ne résilie pas un contrat.',
+    inactive: 'Ces débits étaient réguliers et semblent avoir cessé.',
+    ignored:
+      'Ignorer ne fait que masquer un commerçant et le retirer du total. Ses débits continuent.',
+  },
+  showIgnored_one: 'Afficher ({{count}})',
+  showIgnored_other: 'Afficher ({{count}})',
+  hideIgnored: 'Masquer',
+  sheet: {
+    priceRise: 'Le prix est passé de {{previous}} à {{current}}.',
+    typicalAmount: 'Montant habituel',
+    lastCharge: 'Dernier débit',
+    nextCharge: 'Prochain débit',
+    seeCharges: 'Voir tous les débits',
+  },
+  ignore: {
+    title: 'Ignorer',
+    subtitle: 'Le masque ici. Ses débits continuent.',
+    done: '{{name}} est masqué. Ses débits continuent.',
+  },
+  unignore: {
+    title: 'Ne plus ignorer',
+    subtitle: 'Le remet dans la liste.',
+    done: '{{name}} est de retour dans la liste.',
+  },
+  empty: {
+    title: 'Aucun paiement récurrent',
+    message:
+      'Un abonnement s’affiche ici après trois débits réguliers, tout comme les commerçants qui enregistrent votre carte.',
+    action: 'Voir les transactions',
+  },
+};

@@ -1,0 +1,79 @@
+import * as WebBrowser from 'expo-web-browser';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDestinationName } from '@/shared/destinations/destinations';
+import { formatPhoneNumber } from '@/shared/format/text';
+import { useAdapters } from '@/shared/platform/adapters';
+import { IconCircle } from '@/shared/ui/icon-circle';
+import { ListRow } from '@/shared/ui/list-row';
+import { dialPhoneNumber } from '@/shared/ui/support-call-button';
+import { RowGroup } from '@/shared/ui/surface';
+import { showToast } from '@/shared/ui/toast';
+
+import { parsePhoneNumber, parseWebsite } from './merchant-contact';
+import type { TransactionDetail } from './transaction-queries';
+
+const MAP_HEIGHT = 150;
+
+/** Where the purchase was made, and how to reach the merchant. */
+export function MerchantCard({ transaction }: { transaction: TransactionDetail }): ReactElement {
+  const { t } = useTranslation('transactions');
+  const { map } = useAdapters();
+  const getDestinationName = useDestinationName();
+  const { merchant, channel, city, region, country, lat, lng } = transaction;
+  const isOnline = channel === 'online';
+  const area = country === 'US' && region ? region : getDestinationName(country);
+  const locality = [city, area].filter(Boolean).join(', ');
+  const address = isOnline ? null : merchant.address;
+  const phoneNumber = parsePhoneNumber(merchant.phone);
+  const website = parseWebsite(merchant.website);
+
+  function openWebsite(url: string): void {
+    WebBrowser.openBrowserAsync(url).catch(() => {
+      showToast({ type: 'error', message: t('detail.websiteFailed', { url }) });
+    });
+  }
+
+  return (
+    <RowGroup>
+      {/* An online seller's coordinates are its office, and a pin there would alarm. */}
+      {map.isAvailable && !isOnline && lat !== null && lng !== null ? (
+        <map.PinMap
+          coordinate={{ lat, lng }}
+          height={MAP_HEIGHT}
+          accessibilityLabel={t('detail.map', { name: merchant.name, locality })}
+        />
+      ) : null}
+      {isOnline ? (
+        <ListRow
+          leading={<IconCircle icon="laptop-outline" tone="muted" size="sm" />}
+          title={t('detail.onlinePurchase')}
+          subtitle={t('detail.sellerLocation', { locality })}
+        />
+      ) : (
+        <ListRow
+          leading={<IconCircle icon="location" tone="muted" size="sm" />}
+          title={address ?? locality}
+          subtitle={address ? locality : undefined}
+        />
+      )}
+      {phoneNumber ? (
+        <ListRow
+          leading={<IconCircle icon="call" tone="accent" size="sm" />}
+          title={formatPhoneNumber(phoneNumber)}
+          accessibilityLabel={t('detail.call', { phoneNumber: formatPhoneNumber(phoneNumber) })}
+          onPress={() => dialPhoneNumber(phoneNumber)}
+        />
+      ) : null}
+      {website ? (
+        <ListRow
+          leading={<IconCircle icon="globe-outline" tone="accent" size="sm" />}
+          title={website.host}
+          accessibilityLabel={t('detail.openWebsite', { host: website.host })}
+          onPress={() => openWebsite(website.url)}
+        />
+      ) : null}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { joinDetails } from '@/shared/format/text';
+import { useFormatters } from '@/shared/format/use-formatters';
+import { Icon } from '@/shared/ui/icon';
+import { ListRow } from '@/shared/ui/list-row';
+import { MerchantAvatar } from '@/shared/ui/merchant-avatar';
+import { Text } from '@/shared/ui/text';
+
+import { TransactionAmount } from './transaction-amount';
+import type { Transaction } from './transaction-queries';
+
+interface TransactionRowProps {
+  transaction: Transaction;
+  /** Shows when it happened instead of where, for a list without day headers. */
+  showDate?: boolean;
+}
+
+function useSubtitle({ transaction, showDate }: TransactionRowProps): string {
+  const { t } = useTranslation(['transactions', 'common']);
+  const { formatRelativeDate, formatTime, getToday } = useFormatters();
+  const { status, declineReason, channel, city, localDate, occurredAt } = transaction;
+  const category = t(`common:categories.${transaction.category}`);
+
+  if (status === 'declined') {
+    return joinDetails(t('status.declined'), t(`declineReasons.${declineReason ?? 'other'}`));
+  }
+  const kind = transaction.transactionType === 'refund' ? t('refund') : category;
+  if (showDate) {
+    const isToday = localDate === getToday();
+    return joinDetails(kind, isToday ? formatTime(occurredAt) : formatRelativeDate(localDate));
+  }
+  return joinDetails(kind, channel === 'online' ? t('channels.online') : city);
+}
+
+/** Opens Transaction detail. */
+export const TransactionRow = memo(function TransactionRow(
+  props: TransactionRowProps,
+): ReactElement {
+  const { transaction } = props;
+  const { id, cardId, merchant, category, status, amountCents, isRecurring } = transaction;
+  const { t } = useTranslation('transactions');
+  const { formatMoney } = useFormatters();
+  const navigation = useNavigation();
+  const subtitle = useSubtitle(props);
+  const statusNote = status === 'pending' || status === 'reversed' ? t(`status.${status}`) : null;
+  const spokenParts = [
+    merchant.name,
+    formatMoney(amountCents),
+    statusNote,
+    subtitle,
+    isRecurring && t('recurring'),
+  ];
+
+  return (
+    <ListRow
+      title={merchant.name}
+      subtitle={
+        <View className="flex-row items-center gap-1">
+          {isRecurring && status !== 'declined' ? (
+            <Icon name="repeat" size={14} tone="muted" />
+          ) : null}
+          <Text
+            variant="footnote"
+            tone={status === 'declined' ? 'danger' : 'muted'}
+            className="shrink"
+          >
+            {subtitle}
+          </Text>
+        </View>
+      }
+      leading={<MerchantAvatar logoUrl={merchant.logoUrl} category={category} />}
+      value={
+        <>
+          <TransactionAmount transaction={transaction} />
+          {statusNote ? <Text variant="footnote">{statusNote}</Text> : null}
+        </>
+      }
+      trailing={null}
+      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('TransactionDetail', { transactionId: id, cardId })}
+    />
+  );
+});
