@@ -5,9 +5,9 @@ from fastapi import APIRouter
 from pydantic import Field, StrictBool
 from sqlalchemy.orm import Session
 
-from alder.api.card_changes import record_card_change
 from alder.api.dependencies import CardIdPath, Context, CurrentCaller
 from alder.auth.sessions import Caller
+from alder.authorization.card_changes import record_card_change
 from alder.cards.service import get_card, lock_open_card
 from alder.controls import models
 from alder.controls.positions import PositionSource, get_position_source

@@ -5,17 +5,18 @@ from typing import Annotated
 from fastapi import APIRouter, Path
 from sqlalchemy.orm import Session
 
-from alder.api.card_changes import record_card_change
 from alder.api.dependencies import CardIdQuery, Context, CurrentCaller
 from alder.api.limits_schemas import CreateLimitRequest, SpendLimit, UpdateLimitRequest
 from alder.audit.details import AuditDetails
 from alder.audit.models import AuditAction
 from alder.auth.sessions import Caller
+from alder.authorization.card_changes import record_card_change
 from alder.cards.models import Card
 from alder.cards.service import get_card, lock_open_card
 from alder.core.schemas import Identifier, ItemList
 from alder.limits import models, service
 from alder.limits.usage import get_period_range, get_used_cents
+from alder.limits.warnings import get_reached_threshold
 from alder.transactions.merchant_search import get_known_merchants
 
 router = APIRouter(prefix="/limits", tags=["limits"])
@@ -38,13 +39,14 @@ def _describe_limits(
             scope_value=limit.scope_value,
             period_range=period_range,
         )
+        threshold = get_reached_threshold(limit_cents=limit.amount_cents, used_cents=used_cents)
         return SpendLimit(
             **asdict(service.get_limit_terms(limit)),
             id=limit.id,
             card_id=card_id,
             created_at=limit.created_at,
             used_cents=used_cents,
-            is_near_limit=used_cents * 100 >= limit.amount_cents * 80,
+            is_near_limit=threshold is not None,
             resets_at=period_range.end if period_range else None,
             merchant=merchants.get(limit.scope_value) if limit.scope_type == "merchant" else None,
         )

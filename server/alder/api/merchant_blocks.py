@@ -4,11 +4,11 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Query
 from sqlalchemy.orm import Session
 
-from alder.api.card_changes import record_card_change
 from alder.api.dependencies import CardIdPath, Context, CurrentCaller
 from alder.audit.details import AuditDetails
 from alder.audit.models import AuditAction
 from alder.auth.sessions import Caller
+from alder.authorization.card_changes import record_card_change
 from alder.cards.models import Card
 from alder.cards.service import get_card, lock_open_card
 from alder.controls.merchant_blocks import (

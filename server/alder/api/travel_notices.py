@@ -4,7 +4,6 @@ from typing import Annotated
 from fastapi import APIRouter, Path
 from sqlalchemy.orm import Session
 
-from alder.api.card_changes import record_card_change
 from alder.api.dependencies import CardIdQuery, Context, CurrentCaller
 from alder.api.travel_notices_schemas import (
     CreateTravelNoticeRequest,
@@ -14,6 +13,7 @@ from alder.api.travel_notices_schemas import (
 from alder.audit.details import AuditDetails
 from alder.audit.models import AuditAction
 from alder.auth.sessions import Caller
+from alder.authorization.card_changes import record_card_change
 from alder.cards.models import Card
 from alder.cards.service import get_card, lock_open_card
 from alder.core.local_time import get_local_date

@@ -1,20 +1,114 @@
 """Allow once: overrides that waive the rules of one decline."""
 
-from datetime import datetime
+from collections.abc import Collection, Sequence
+from datetime import datetime, timedelta
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
+from alder.cards.models import Card
 from alder.controls.models import AuthorizationOverride
+from alder.core.errors import ConflictError, NotFoundError
+from alder.rules.inputs import Override
+from alder.rules.violations import RuleViolation, get_rule_key, is_waivable
+
+OVERRIDE_DURATION = timedelta(minutes=15)
+
+_IS_CURRENT = (AuthorizationOverride.expires_at > bindparam("now")) & (
+    AuthorizationOverride.cancelled_at.is_(None)
+)
+IS_CURRENT_FOR_MERCHANT = (
+    (AuthorizationOverride.card_id == bindparam("card_id"))
+    & (AuthorizationOverride.merchant_id == bindparam("merchant_id"))
+    & _IS_CURRENT
+)
+"""Binds `card_id`, `merchant_id` and `now`."""
+
+
+def load_merchant_overrides(
+    session: Session, *, card_id: str, merchant_id: str | None, now: datetime
+) -> list[Override]:
+    parameters = {"card_id": card_id, "merchant_id": merchant_id, "now": now}
+    rows = session.scalars(select(AuthorizationOverride).where(IS_CURRENT_FOR_MERCHANT), parameters)
+    return [
+        Override(
+            id=row.id,
+            rule_keys=row.rule_keys,
+            max_amount_cents=row.max_amount_cents,
+            consuming_transaction_id=row.consuming_transaction_id,
+        )
+        for row in rows
+    ]
+
+
+def list_current_overrides(
+    session: Session, *, card_ids: Collection[str], now: datetime
+) -> Sequence[AuthorizationOverride]:
+    """Return the unexpired, uncancelled overrides, consumed ones included; newest first."""
+    return session.scalars(
+        select(AuthorizationOverride)
+        .where(AuthorizationOverride.card_id.in_(card_ids), _IS_CURRENT)
+        .order_by(AuthorizationOverride.created_at.desc()),
+        {"now": now},
+    ).all()
+
+
+def get_override(session: Session, *, user_id: str, override_id: str) -> AuthorizationOverride:
+    override = session.scalar(
+        select(AuthorizationOverride)
+        .join(Card)
+        .where(AuthorizationOverride.id == override_id, Card.user_id == user_id)
+    )
+    if override is None:
+        raise NotFoundError("overrideId", override_id)
+    return override
+
+
+def create_override(
+    session: Session,
+    *,
+    card: Card,
+    declined_transaction_id: str,
+    merchant_id: str,
+    violations: Sequence[RuleViolation],
+    max_amount_cents: int,
+    now: datetime,
+) -> AuthorizationOverride:
+    """Waive the controls and limits among `violations`, on a locked card."""
+    if card.status != "active":
+        raise ConflictError(
+            "card_not_active", f"The card with cardId={card.id!r} is {card.status}."
+        )
+    rule_keys = [get_rule_key(violation) for violation in violations if is_waivable(violation)]
+    if not rule_keys:
+        raise ConflictError(
+            "not_overridable",
+            f"No control or limit declined transactionId={declined_transaction_id!r}.",
+        )
+    override = AuthorizationOverride(
+        card_id=card.id,
+        merchant_id=merchant_id,
+        declined_transaction_id=declined_transaction_id,
+        rule_keys=rule_keys,
+        max_amount_cents=max_amount_cents,
+        created_at=now,
+        expires_at=now + OVERRIDE_DURATION,
+    )
+    session.add(override)
+    session.flush()
+    return override
+
+
+def consume_overrides(
+    session: Session, *, override_ids: Collection[str], transaction_id: str
+) -> None:
+    session.execute(
+        update(AuthorizationOverride)
+        .where(AuthorizationOverride.id.in_(override_ids))
+        .values(consuming_transaction_id=transaction_id)
+    )
 
 
 def cancel_card_overrides(session: Session, *, card_id: str, now: datetime) -> None:
-    session.execute(
-        update(AuthorizationOverride)
-        .where(
-            AuthorizationOverride.card_id == card_id,
-            AuthorizationOverride.expires_at > now,
-            AuthorizationOverride.cancelled_at.is_(None),
-        )
-        .values(cancelled_at=now)
-    )
+    for override in list_current_overrides(session, card_ids=[card_id], now=now):
+        override.cancelled_at = now

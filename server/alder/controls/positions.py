@@ -1,6 +1,6 @@
 """The one rounded position that a phone shares while a card is in `nearPhone` mode."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from sqlalchemy import ColumnExpressionArgument, Exists, delete, exists, select
 from sqlalchemy.orm import Session
@@ -10,8 +10,8 @@ from alder.cards.models import Card
 from alder.controls.models import ControlSet, DevicePosition
 from alder.core.database import create_upsert
 from alder.core.schemas import CamelModel
+from alder.rules.inputs import MAX_POSITION_AGE
 
-MAX_POSITION_AGE = timedelta(hours=24)
 COORDINATE_DECIMAL_COUNT = 2
 
 
@@ -79,7 +79,7 @@ def store_position(
         "recorded_at": now,
     }
     session.execute(
-        create_upsert(session, DevicePosition.metadata.tables[DevicePosition.__tablename__])
+        create_upsert(session, DevicePosition)
         .values(session_id=session_id, **values)
         .on_conflict_do_update(index_elements=["session_id"], set_=values)
     )

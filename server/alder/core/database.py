@@ -8,9 +8,9 @@ from contextlib import AbstractContextManager, contextmanager, nullcontext
 from typing import Any, TypeVar
 
 import structlog
-from sqlalchemy import Engine, Table, create_engine, event, make_url
+from sqlalchemy import Engine, create_engine, event, make_url
 from sqlalchemy.dialects import postgresql, sqlite
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import DeclarativeBase, Session
 
 Event = TypeVar("Event")
 
@@ -107,7 +107,9 @@ def emit_after_commit(session: Session, commit_event: object) -> None:
     session.info.setdefault(_COMMIT_EVENTS_KEY, []).append(commit_event)
 
 
-def create_upsert(session: Session, table: Table) -> sqlite.Insert | postgresql.Insert:
+def create_upsert(
+    session: Session, model: type[DeclarativeBase]
+) -> sqlite.Insert | postgresql.Insert:
     """Return an INSERT that offers `on_conflict_do_nothing` and `on_conflict_do_update`."""
     is_sqlite = session.get_bind().dialect.name == "sqlite"
-    return sqlite.insert(table) if is_sqlite else postgresql.insert(table)
+    return sqlite.insert(model) if is_sqlite else postgresql.insert(model)

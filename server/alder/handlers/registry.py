@@ -5,6 +5,7 @@ from functools import partial
 
 from alder.context import ServerContext
 from alder.handlers.account_mails import send_code_mail, send_notice_mail
+from alder.handlers.card_history import import_card_history
 from alder.handlers.card_settings import sync_card_settings
 from alder.handlers.push import send_push
 from alder.handlers.recurring import detect_recurring_series
@@ -12,6 +13,7 @@ from alder.jobs.executor import JobExecutor, JobHandler
 
 # Each `run` takes the `ServerContext` first, then the payload's entries as keyword arguments.
 JOB_HANDLERS: dict[str, JobHandler] = {
+    "import_card_history": JobHandler("processor", import_card_history),
     "detect_recurring_series": JobHandler("analysis", detect_recurring_series),
     "sync_card_settings": JobHandler("processor", sync_card_settings),
     "send_push": JobHandler("push", send_push),

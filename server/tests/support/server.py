@@ -52,15 +52,15 @@ class AlderServer:
         self.mailbox = Mailbox()
         self.push_outbox = PushOutbox()
         self.database = Database(database_url)
+        default_settings = {
+            "database_url": database_url,
+            "session_secret": SESSION_SECRET,
+            "processor_webhook_secret": WEBHOOK_SECRET,
+            "logo_directory": directory / "logos",
+            "bcrypt_rounds": 4,
+        }
         self.context = ServerContext(
-            settings=Settings(
-                database_url=database_url,
-                session_secret=SESSION_SECRET,
-                processor_webhook_secret=WEBHOOK_SECRET,
-                logo_directory=directory / "logos",
-                bcrypt_rounds=4,
-                **settings,
-            ),
+            settings=Settings(**default_settings | settings),
             database=self.database,
             clock=self.clock,
             processor=self.processor,

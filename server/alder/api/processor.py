@@ -1,0 +1,56 @@
+"""The routes that the card processor calls, signed by the Standard Webhooks scheme."""
+
+from typing import Annotated
+
+from fastapi import APIRouter, Body, Depends
+
+from alder.api.dependencies import Context
+from alder.api.signatures import read_signed_body
+from alder.authorization.card_events import apply_card_event
+from alder.authorization.events import ProcessorEvent, UnknownEvent
+from alder.authorization.linked_card import lock_linked_card
+from alder.authorization.service import authorize_purchase
+from alder.authorization.transaction_events import apply_transaction_event
+from alder.core.schemas import CamelModel
+from alder.rules.types import DeclineReason
+from alder.transactions.messages import AuthorizationRequest, TransactionEvent
+
+router = APIRouter(
+    prefix="/processor", tags=["processor"], dependencies=[Depends(read_signed_body)]
+)
+
+
+class AuthorizationResponse(CamelModel):
+    approved: bool
+    decline_reason: DeclineReason | None
+
+
+class EventReceipt(CamelModel):
+    received: bool = True
+
+
+@router.post("/authorizations")
+def answer_authorization(body: AuthorizationRequest, context: Context) -> AuthorizationResponse:
+    """Approve or decline a purchase. The answer is durable before it is sent."""
+    with context.database.write() as session:
+        decline_reason = authorize_purchase(
+            session, request=body, settings=context.settings, now=context.clock.get_now()
+        )
+    return AuthorizationResponse(approved=decline_reason is None, decline_reason=decline_reason)
+
+
+@router.post("/events")
+def receive_event(event: Annotated[ProcessorEvent, Body()], context: Context) -> EventReceipt:
+    """Record what happened to a transaction or a card."""
+    if isinstance(event, UnknownEvent):
+        return EventReceipt()
+    with context.database.write() as session:
+        now = context.clock.get_now()
+        card = lock_linked_card(session, event.processor_card_id)
+        if card is None:
+            return EventReceipt()
+        if isinstance(event, TransactionEvent):
+            apply_transaction_event(session, card=card, event=event, now=now)
+        else:
+            apply_card_event(session, card_id=card.id, event=event, is_live=True, now=now)
+    return EventReceipt()

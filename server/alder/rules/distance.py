@@ -1,0 +1,22 @@
+from dataclasses import dataclass
+from math import asin, cos, radians, sin, sqrt
+
+EARTH_RADIUS_KM = 6371.0088
+
+
+@dataclass(frozen=True, slots=True)
+class Coordinate:
+    lat: float
+    lng: float
+
+
+def create_coordinate(lat: float | None, lng: float | None) -> Coordinate | None:
+    return None if lat is None or lng is None else Coordinate(lat, lng)
+
+
+def get_distance_km(start: Coordinate, end: Coordinate) -> float:
+    """Return the great-circle distance, by the haversine formula."""
+    lat_term = sin(radians(end.lat - start.lat) / 2) ** 2
+    lng_term = sin(radians(end.lng - start.lng) / 2) ** 2
+    haversine = lat_term + cos(radians(start.lat)) * cos(radians(end.lat)) * lng_term
+    return 2 * EARTH_RADIUS_KM * asin(sqrt(min(haversine, 1)))
