@@ -83,7 +83,7 @@ def build_transaction_items(
     for record in records:
         record["local_date"] = get_local_date(record["occurred_at"], time_zone)
         record["merchant"] = merchants[record["merchant_id"]]
-    return _ITEMS_ADAPTER.validate_python(records, by_alias=False)
+    return _ITEMS_ADAPTER.validate_python(records, by_alias=False, by_name=True)
 
 
 def get_transaction_items(
