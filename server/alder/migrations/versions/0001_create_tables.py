@@ -413,10 +413,14 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("transactions", schema=None) as batch_op:
         batch_op.create_index(
-            "ix_transactions_merchant", ["card_id", "merchant_id", "occurred_at"], unique=False
+            "ix_transactions_merchant",
+            ["card_id", "merchant_id", "occurred_at", "id"],
+            unique=False,
         )
         batch_op.create_index(
-            "ix_transactions_paging", ["card_id", "occurred_at", "id"], unique=False
+            "ix_transactions_paging",
+            ["card_id", "occurred_at", "id", "status", "category", "location_key", "search_text"],
+            unique=False,
         )
         batch_op.create_index(
             "ix_transactions_refunds",
