@@ -6,6 +6,7 @@ from typing import get_args
 
 import typer
 
+from alder import cli_cardholders
 from alder.app import create_api
 from alder.core.migrations import migrate_database
 from alder.core.settings import DatabaseSettings
@@ -13,6 +14,7 @@ from alder.travel.destinations import list_destination_names
 from alder.users.models import Language
 
 cli = typer.Typer(help="Operate an Alder server.", pretty_exceptions_enable=False)
+cli.add_typer(cli_cardholders.cli, name="cardholders")
 
 
 @cli.command("migrate")

@@ -36,6 +36,7 @@ def sign_out(context: Context, caller: CurrentCaller) -> None:
     """Revoke this session, with its push token and position."""
     now = context.clock.get_now()
     with context.database.write() as session:
+        lock_user(session, user_id=caller.user_id)
         revoke_session(session, user_id=caller.user_id, session_id=caller.session_id)
         record_audit_event(
             session, user_id=caller.user_id, action="signedOut", caller=caller, now=now

@@ -121,8 +121,8 @@ def list_sessions(session: Session, *, user_id: str) -> list[AuthSession]:
 
 
 def revoke_session(session: Session, *, user_id: str, session_id: str) -> AuthSession:
-    """Delete the user's session and return it."""
-    revoked_session = session.scalar(
+    """Delete a session of a locked user and return it."""
+    revoked_session: AuthSession | None = session.scalar(
         delete(AuthSession).filter_by(id=session_id, user_id=user_id).returning(AuthSession)
     )
     if revoked_session is None:

@@ -44,10 +44,12 @@ class Settings(DatabaseSettings):
     bcrypt_rounds: Annotated[int, Field(ge=4, le=20)] = 12
 
 
-class ProductionSettings(Settings):
-    """`Settings` that refuse weak secrets."""
-
+class ProductionHashingSettings(EnvironmentSettings):
     bcrypt_rounds: Annotated[int, Field(ge=10, le=20)] = 12
+
+
+class ProductionSettings(ProductionHashingSettings, Settings):
+    """`Settings` that refuse weak secrets and cheap password hashes."""
 
     @field_validator("session_secret")
     @classmethod
