@@ -13,13 +13,18 @@ interface BadgeProps {
   label: string;
   icon?: IconName;
   tone?: Tone;
+  /** Sets the badge apart from a tinted background. */
+  outlined?: boolean;
 }
 
-export function Badge({ label, icon, tone = 'muted' }: BadgeProps): ReactElement {
+export function Badge({ label, icon, tone = 'muted', outlined = false }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   return (
     // The opaque base keeps the text contrast constant on gradients and artwork.
-    <View className="max-w-full self-start overflow-hidden rounded-control bg-card">
+    <View
+      className="max-w-full self-start overflow-hidden rounded-control bg-card"
+      style={outlined && { borderWidth: 1, borderColor: applyOpacity(colors[tone], 0.3) }}
+    >
       <View
         className="flex-row items-center gap-1 px-2.5 py-1"
         style={{ backgroundColor: applyOpacity(colors[tone], TINT_OPACITY) }}

@@ -7,6 +7,7 @@ import type { Tone } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/use-theme';
 
 import { Icon } from './icon';
+import { Surface } from './surface';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 import { useStackedLayout } from './use-stacked-layout';
@@ -41,13 +42,13 @@ export function Notice({
   useAnnouncement(isAlert ? (title ?? message) : undefined);
 
   return (
-    <View
-      className="gap-3 rounded-card border p-4"
-      style={{
-        backgroundColor: applyOpacity(colors[tone], 0.06),
-        borderColor: applyOpacity(colors[tone], 0.25),
-      }}
-    >
+    <Surface tone={tone} className="gap-3 p-4">
+      {tone === 'muted' ? null : (
+        <View
+          className="absolute inset-0"
+          style={{ backgroundColor: applyOpacity(colors[tone], 0.05) }}
+        />
+      )}
       <View accessible role={isAlert ? 'alert' : undefined} className="flex-row gap-2.5">
         {isStacked ? null : <Icon name={icon} size={19} tone={tone} />}
         <View className="flex-1 gap-0.5">
@@ -60,6 +61,6 @@ export function Notice({
         </View>
       </View>
       {children}
-    </View>
+    </Surface>
   );
 }

@@ -9,6 +9,7 @@ import {
   useEffect,
   useLayoutEffect,
   useRef,
+  useState,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -56,6 +57,8 @@ function PresentedSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isStacked = useStackedLayout();
+  // Fixed at mount: on a change of `topInset`, the library reads shared values during render.
+  const [topInset] = useState(insets.top + spacing.gap);
   const modalRef = useRef<BottomSheetModal>(null);
 
   // The modal outlives this component during its exit animation, when it must not call `onClose`.
@@ -128,7 +131,7 @@ function PresentedSheet({
       // The default merges the whole sheet into one accessibility element.
       accessible={false}
       stackBehavior="push"
-      topInset={insets.top + spacing.gap}
+      topInset={topInset}
       enableDynamicSizing={!fullHeight}
       snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enablePanDownToClose={swipeToClose}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { IconName } from '@/shared/theme/icon-name';
 
 import { Icon } from './icon';
+import { Surface } from './surface';
 import { Text } from './text';
 import { useStackedLayout } from './use-stacked-layout';
 
@@ -17,13 +18,14 @@ interface StatusBannerProps extends PropsWithChildren {
 export function StatusBanner({ icon, title, message, children }: StatusBannerProps): ReactElement {
   const isStacked = useStackedLayout();
   return (
-    <View className="flex-row items-center gap-3 rounded-card border border-warning/25 bg-warning/10 py-2.5 pl-4 pr-2.5">
+    <Surface tone="warning" className="flex-row items-center gap-3 py-2.5 pl-4 pr-2.5">
+      <View className="absolute inset-0 bg-warning/5" />
       {isStacked ? null : <Icon name={icon} tone="warning" />}
       <View accessible role="alert" className="flex-1">
         <Text variant="label">{title}</Text>
         <Text variant="footnote">{message}</Text>
       </View>
       {children}
-    </View>
+    </Surface>
   );
 }

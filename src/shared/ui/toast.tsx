@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -15,6 +15,8 @@ const TOAST_STYLES = {
   error: { icon: 'alert-circle', tone: 'danger', visibilityTime: 6000 },
 } as const;
 
+/** Clears the tab bar, or a pinned footer button. */
+const BOTTOM_BAR_HEIGHT = 76;
 const ACTION_VISIBILITY_TIME_MS = 8000;
 
 interface ToastOptions {
@@ -30,6 +32,8 @@ export function showToast(options: ToastOptions): void {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'message',
+    // The library avoids the keyboard on iOS only.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
     props: options,
     visibilityTime: action ? ACTION_VISIBILITY_TIME_MS : TOAST_STYLES[type].visibilityTime,
   });
@@ -40,7 +44,7 @@ function ToastContent({ isVisible, hide, props }: ToastConfigParams<ToastOptions
   const { icon, tone } = TOAST_STYLES[type];
   return (
     // The library keeps a dismissed toast mounted off screen.
-    <View aria-hidden={!isVisible} className="w-full px-4">
+    <View aria-hidden={!isVisible} className="w-full px-5">
       <View className="min-h-14 flex-row items-center gap-3 rounded-card border border-track/50 bg-selected py-1.5 pl-4 pr-1.5">
         <Icon name={icon} size={22} tone={tone} />
         <Text
@@ -81,6 +85,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={toastConfig}
+      bottomOffset={insets.bottom + BOTTOM_BAR_HEIGHT}
       topOffset={insets.top + 8}
       animationConfig={isMotionReduced ? { type: 'timing', duration: 0 } : undefined}
     />
