@@ -135,8 +135,7 @@ def _get_held_state(
             status="reversed", amount_cents=requested_cents, source=source, is_authorized=True
         )
 
-    authorizations = [message for message in ordered if message.type == "authorization"]
-    increment = authorizations[-1] if authorizations and authorizations[-1].violations else None
+    increment = _find_declined_increment(ordered, _filter_bodies(effective, "authorization"))
     return TransactionState(
         status="pending",
         amount_cents=held_cents,
@@ -145,6 +144,23 @@ def _get_held_state(
         violations=increment.violations if increment else None,
         declined_total_cents=held_cents + increment.body.amount_cents if increment else None,
     )
+
+
+def _find_declined_increment(
+    ordered: Sequence[StoredMessage], approvals: Sequence[AuthorizationRequest]
+) -> StoredMessage | None:
+    """Return the latest authorization that a rule declined, unless a retry of it was approved."""
+    decline = next((message for message in reversed(ordered) if message.violations), None)
+    if decline is None:
+        return None
+    was_retried = any(
+        approval.occurred_at > decline.body.occurred_at
+        # A retry may repeat the instant of the request that it repeats.
+        or (approval.occurred_at, approval.amount_cents)
+        == (decline.body.occurred_at, decline.body.amount_cents)
+        for approval in approvals
+    )
+    return None if was_retried else decline
 
 
 def _get_declined_state(ordered: Sequence[StoredMessage]) -> TransactionState | None:

@@ -7,7 +7,8 @@ import alder
 
 LAYERS = [
     {"main", "cli", "worker"},
-    {"startup", "cli_cardholders"},
+    {"cli_cardholders"},
+    {"startup"},
     {"app"},
     {"scheduler"},
     {"api", "handlers"},
