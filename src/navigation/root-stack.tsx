@@ -1,13 +1,20 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AlertPreferencesScreen } from '@/screens/alert-preferences/alert-preferences-screen';
+import { AlertReviewScreen } from '@/screens/alert-review/alert-review-screen';
+import { AlertsScreen } from '@/screens/alerts/alerts-screen';
+import { CardCheckScreen } from '@/screens/card-check/card-check-screen';
 import { CardDetailScreen } from '@/screens/card-detail/card-detail-screen';
+import { CardInsightsScreen } from '@/screens/card-insights/card-insights-screen';
 import { CardLinkScreen } from '@/screens/card-link/card-link-screen';
 import { ChangePasswordScreen } from '@/screens/change-password/change-password-screen';
+import { DevicesScreen } from '@/screens/devices/devices-screen';
 import { ForgotPasswordScreen } from '@/screens/forgot-password/forgot-password-screen';
 import { RecurringScreen } from '@/screens/recurring/recurring-screen';
 import { ResetCodeScreen } from '@/screens/reset-code/reset-code-screen';
 import { ResetPasswordScreen } from '@/screens/reset-password/reset-password-screen';
+import { SecurityActivityScreen } from '@/screens/security-activity/security-activity-screen';
 import { SignInScreen } from '@/screens/sign-in/sign-in-screen';
 import { TransactionDetailScreen } from '@/screens/transaction-detail/transaction-detail-screen';
 import { TransactionListScreen } from '@/screens/transaction-list/transaction-list-screen';
@@ -30,11 +37,18 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Tabs" component={MainTabs} />
           <Stack.Screen name="CardLink" component={CardLinkScreen} />
           <Stack.Screen name="CardDetail" component={CardDetailScreen} />
+          <Stack.Screen name="CardCheck" component={CardCheckScreen} />
           <Stack.Screen name="Wallet" component={WalletScreen} />
           <Stack.Screen name="TransactionList" component={TransactionListScreen} />
           <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
+          <Stack.Screen name="CardInsights" component={CardInsightsScreen} />
           <Stack.Screen name="Recurring" component={RecurringScreen} />
+          <Stack.Screen name="Alerts" component={AlertsScreen} />
+          <Stack.Screen name="AlertReview" component={AlertReviewScreen} />
+          <Stack.Screen name="AlertPreferences" component={AlertPreferencesScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          <Stack.Screen name="Devices" component={DevicesScreen} />
+          <Stack.Screen name="SecurityActivity" component={SecurityActivityScreen} />
         </>
       ) : (
         <>

@@ -1,7 +1,11 @@
+import { usePushNotifications } from '@/features/alerts/use-push-notifications';
+import { useLiveUpdates } from '@/features/live-updates/use-live-updates';
 import { useProfileLocale } from '@/shared/profile/profile-queries';
 
 /** Runs the app-wide hooks while the session is unlocked. They may call `useNavigation`. */
 export function SessionEffects(): null {
   useProfileLocale();
+  useLiveUpdates();
+  usePushNotifications();
   return null;
 }

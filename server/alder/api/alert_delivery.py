@@ -73,7 +73,7 @@ def update_alert_preferences(
                 action="alertPreferencesChanged",
                 now=context.clock.get_now(),
             )
-            emit_live_event(session, user_id=user.id, topic="profile")
+            emit_live_event(session, user_id=user.id, topic="alerts")
         return _get_preferences(user)
 
 

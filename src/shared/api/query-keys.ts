@@ -14,7 +14,13 @@ export const queryKeys = {
   },
   controls: {
     all: ['controls'],
-    detail: (cardId: string) => ['controls', cardId],
+    detail: (cardId: string) => ['controls', 'detail', cardId],
+    categoryUsage: (cardId: string) => ['controls', 'categoryUsage', cardId],
+    subscriptionChecks: (cardId: string) => ['controls', 'subscriptionChecks', cardId],
+    positionSharing: () => ['controls', 'positionSharing'],
+  },
+  locationPermission: {
+    all: ['locationPermission'],
   },
   merchantBlocks: {
     all: ['merchantBlocks'],
@@ -24,14 +30,20 @@ export const queryKeys = {
     all: ['overrides'],
     list: (cardId: string) => ['overrides', cardId],
   },
+  cardChecks: {
+    all: ['cardChecks'],
+    plan: (cardId: string, plan: QueryParams) => ['cardChecks', cardId, plan],
+  },
   limits: {
     all: ['limits'],
     list: (cardId: string) => ['limits', 'list', cardId],
+    detail: (limitId: string) => ['limits', 'detail', limitId],
     backtest: (params: QueryParams) => ['limits', 'backtest', params],
   },
   travelNotices: {
     all: ['travelNotices'],
-    list: (cardId: string) => ['travelNotices', cardId],
+    list: (cardId: string) => ['travelNotices', 'list', cardId],
+    check: (params: QueryParams) => ['travelNotices', 'check', params],
   },
   transactions: {
     all: ['transactions'],
@@ -55,10 +67,17 @@ export const queryKeys = {
   alerts: {
     all: ['alerts'],
     list: () => ['alerts', 'list'],
+    summary: () => ['alerts', 'summary'],
     detail: (alertId: string) => ['alerts', 'detail', alertId],
   },
   alertPreferences: {
     all: ['alertPreferences'],
+  },
+  push: {
+    all: ['push'],
+    permission: () => ['push', 'permission'],
+    registration: () => ['push', 'registration'],
+    offer: () => ['push', 'offer'],
   },
   wallet: {
     all: ['wallet'],

@@ -1,0 +1,87 @@
+// Raises each type of alert on the dev server. Jest and Playwright share this module.
+import type { ServerClient, Session } from './server-client';
+
+type Account = { session: Session; card: { id: string; processorCardId: string } };
+
+export const ELECTRONICS_STORE = {
+  id: 'mer_volt',
+  name: 'VOLT ELECTRONICS',
+  mcc: '5732',
+  city: 'Miami',
+  region: 'FL',
+  lat: 25.77,
+  lng: -80.19,
+};
+const GAS_STATION = { id: 'mer_ridgeline', name: 'RIDGELINE FUEL', mcc: '5541' };
+
+async function changeControls({ session, card }: Account, change: object) {
+  const path = `/cards/${card.id}/controls`;
+  await session.sendRequest('PUT', path, {
+    ...(await session.sendRequest('GET', path)),
+    ...change,
+  });
+}
+
+const ALERT_CAUSES = {
+  async suspicious(server: ServerClient, { card }: Account) {
+    const transactionId = 'txn_volt';
+    const purchase = { transactionId, amountCents: 41290, merchant: ELECTRONICS_STORE };
+    await server.authorizePurchase(card, purchase);
+    await server.sendEvent(card, 'risk.flagged', { transactionId });
+  },
+
+  async declined(server: ServerClient, account: Account) {
+    await changeControls(account, { blockedCategories: ['gas'] });
+    await server.authorizePurchase(account.card, { amountCents: 4800, merchant: GAS_STATION });
+  },
+
+  async purchase(server: ServerClient, { session, card }: Account) {
+    const preferences = { everyPurchase: true, aboveAmountCents: null, declined: true };
+    await session.sendRequest('PUT', '/me/alert-preferences', preferences);
+    await server.authorizePurchase(card, { amountCents: 725 });
+  },
+
+  async overLimit(server: ServerClient, { session, card }: Account) {
+    await session.sendRequest('POST', '/limits', {
+      cardId: card.id,
+      scopeType: 'category',
+      scopeValue: 'restaurants',
+      period: 'monthly',
+      amountCents: 10000,
+    });
+    await server.authorizePurchase(card, { amountCents: 8500 });
+  },
+
+  async locationUnverified(server: ServerClient, account: Account) {
+    await changeControls(account, { locationMode: 'nearPhone', radiusKm: 50 });
+    await server.authorizePurchase(account.card, { amountCents: 450 });
+  },
+
+  async postedWhileBlocked(server: ServerClient, { session, card }: Account) {
+    await session.sendRequest('PATCH', `/cards/${card.id}/freeze`, { frozen: true });
+    await server.postPurchase(card, { amountCents: 350 });
+  },
+
+  async walletAdded(server: ServerClient, { card }: Account) {
+    const token = { tokenId: 'tok_1', wallet: 'google', status: 'active', deviceName: 'Pixel 9' };
+    await server.sendEvent(card, 'wallet.updated', token);
+  },
+};
+
+export type AlertType = keyof typeof ALERT_CAUSES;
+
+export const ALERT_TYPES = Object.keys(ALERT_CAUSES) as AlertType[];
+
+/** Causes an alert as the processor would, and resolves to its id. */
+export async function raiseAlert(server: ServerClient, account: Account, type: AlertType) {
+  await ALERT_CAUSES[type](server, account);
+  const { items } = await account.session.sendRequest('GET', '/alerts');
+  return (items as { id: string; type: string }[]).find((alert) => alert.type === type)!.id;
+}
+
+/** A new account with one alert, and the deep link to its review. */
+export async function createAccountWithAlert(server: ServerClient, type: AlertType) {
+  const account = await server.createAccount();
+  const alertId = await raiseAlert(server, account, type);
+  return { ...account, alertId, link: `alerts/${alertId}` };
+}
