@@ -20,3 +20,9 @@ class Mailbox:
     def list_mails(self, recipient: str) -> list[Mail]:
         """Return the recipient's mail, newest first."""
         return [mail for mail in reversed(self._mails) if mail.recipient == recipient]
+
+    def get_latest_recipient(self) -> str | None:
+        return self._mails[-1].recipient if self._mails else None
+
+    def delete_mails(self) -> None:
+        self._mails.clear()

@@ -46,6 +46,7 @@ class ListedCardholder(CamelModel):
     username: str
     password: str
     display_name: str
+    has_latest_mail: bool
     cards: list[ListedCard]
 
 
@@ -127,8 +128,11 @@ def list_cardholders(simulator: CurrentSimulator) -> ItemList[ListedCardholder]:
     """List every test login with its cards, oldest first."""
     with simulator.context.database.read() as session:
         linked_cards = {card.processor_card_id: card for card in session.scalars(select(Card))}
+    latest_recipient = simulator.mailbox.get_latest_recipient()
     cardholders = {
-        login.username: ListedCardholder(**asdict(login), cards=[])
+        login.username: ListedCardholder(
+            **asdict(login), has_latest_mail=login.email == latest_recipient, cards=[]
+        )
         for login in simulator.cardholders.list_logins()
     }
     for card in list(simulator.processor.cards.values()):

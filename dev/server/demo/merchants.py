@@ -5,6 +5,9 @@ from dataclasses import dataclass
 from pathlib import Path
 from typing import Any
 
+from alder.rules.categories import get_category
+from alder.rules.types import Category
+
 _AREA_CODES = {"WA": "360", "CA": "415", "FL": "305"}
 _DEFAULT_AREA_CODE = "503"
 
@@ -22,6 +25,10 @@ class DemoMerchant:
     """The `merchant` field of a processor message."""
     channel: str
     logo: LogoDesign | None
+
+    @property
+    def category(self) -> Category:
+        return get_category(int(self.details["mcc"]))
 
 
 def _parse_merchant(index: int, row: dict[str, str]) -> DemoMerchant:

@@ -8,7 +8,6 @@ from datetime import date, datetime, timedelta
 from fastapi import FastAPI
 
 from alder.core.local_time import get_local_date, get_month_start
-from alder.rules.categories import get_category
 from alder.users.models import DEFAULT_TIME_ZONE
 from dev.server.cardholders import Login
 from dev.server.demo import histories
@@ -48,7 +47,7 @@ def _sum_month_cents(purchases: Iterable[Purchase], category: str, today: date) 
         purchase.amount_cents + purchase.tip_cents
         for purchase in purchases
         if purchase.occurred_at >= month_start
-        and get_category(int(MERCHANTS[purchase.merchant_key].details["mcc"])) == category
+        and MERCHANTS[purchase.merchant_key].category == category
     )
 
 
@@ -77,6 +76,7 @@ class _DemoSeeder:
         )
         await self._seed_cards()
         await self._client.send_request("POST", "/dev/jobs/wait")
+        self._simulator.mailbox.delete_mails()
 
         self._simulator.cardholders.create_login(NEW_LOGIN)
         self._issue_card(NEW_LOGIN, "7305", histories.list_starter_purchases(self._today))
