@@ -9,8 +9,11 @@ import { CardDetailScreen } from '@/screens/card-detail/card-detail-screen';
 import { CardInsightsScreen } from '@/screens/card-insights/card-insights-screen';
 import { CardLinkScreen } from '@/screens/card-link/card-link-screen';
 import { ChangePasswordScreen } from '@/screens/change-password/change-password-screen';
+import { ControlsScreen } from '@/screens/controls/controls-screen';
 import { DevicesScreen } from '@/screens/devices/devices-screen';
 import { ForgotPasswordScreen } from '@/screens/forgot-password/forgot-password-screen';
+import { LimitFormScreen } from '@/screens/limit-form/limit-form-screen';
+import { LimitsScreen } from '@/screens/limits/limits-screen';
 import { RecurringScreen } from '@/screens/recurring/recurring-screen';
 import { ResetCodeScreen } from '@/screens/reset-code/reset-code-screen';
 import { ResetPasswordScreen } from '@/screens/reset-password/reset-password-screen';
@@ -18,6 +21,8 @@ import { SecurityActivityScreen } from '@/screens/security-activity/security-act
 import { SignInScreen } from '@/screens/sign-in/sign-in-screen';
 import { TransactionDetailScreen } from '@/screens/transaction-detail/transaction-detail-screen';
 import { TransactionListScreen } from '@/screens/transaction-list/transaction-list-screen';
+import { TravelNoticeFormScreen } from '@/screens/travel-notice-form/travel-notice-form-screen';
+import { TravelNoticesScreen } from '@/screens/travel-notices/travel-notices-screen';
 import { VerifyCodeScreen } from '@/screens/verify-code/verify-code-screen';
 import { WalletScreen } from '@/screens/wallet/wallet-screen';
 import type { RootStackParamList } from '@/shared/routes/routes';
@@ -37,6 +42,11 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Tabs" component={MainTabs} />
           <Stack.Screen name="CardLink" component={CardLinkScreen} />
           <Stack.Screen name="CardDetail" component={CardDetailScreen} />
+          <Stack.Screen name="Controls" component={ControlsScreen} />
+          <Stack.Screen name="Limits" component={LimitsScreen} />
+          <Stack.Screen name="LimitForm" component={LimitFormScreen} />
+          <Stack.Screen name="TravelNotices" component={TravelNoticesScreen} />
+          <Stack.Screen name="TravelNoticeForm" component={TravelNoticeFormScreen} />
           <Stack.Screen name="CardCheck" component={CardCheckScreen} />
           <Stack.Screen name="Wallet" component={WalletScreen} />
           <Stack.Screen name="TransactionList" component={TransactionListScreen} />

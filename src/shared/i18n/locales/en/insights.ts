@@ -1,1 +1,42 @@
-export default {};
+export default {
+  title: 'Insights',
+  tabs: { label: 'View', category: 'Category', location: 'Location', month: 'Monthly' },
+  spent: 'Spent',
+  pending: 'Pending',
+  purchaseCount_one: '{{count}} purchase',
+  purchaseCount_other: '{{count}} purchases',
+  noPurchases: 'No purchases',
+  netRefund: 'More refunded than spent',
+  smallShare: 'Under {{percent}}',
+  footnote: 'Posted purchases minus refunds. A pending purchase counts once it posts.',
+  comparison: {
+    less: '{{percent}} less than {{month}}',
+    more: '{{percent}} more than {{month}}',
+    same: 'Same as {{month}}',
+    partialMonth: 'By {{date}}',
+  },
+  category: { chart: 'Spending by category: {{shares}}' },
+  location: {
+    online: 'Online',
+    unknown: 'Location not provided',
+    cluster_one: '{{city}} and {{count}} more place',
+    cluster_other: '{{city}} and {{count}} more places',
+  },
+  trend: {
+    soFar: '{{month}} so far',
+    average: 'Monthly average {{amount}}',
+    history: 'Last 12 months',
+  },
+  empty: {
+    noCardTitle: 'No card yet',
+    noCardMessage: 'Link your debit card to see where your money goes.',
+    linkCard: 'Link a card',
+    noHistoryTitle: 'No spending yet',
+    message: 'Purchases appear here once they post, usually within two days.',
+    monthTitle: 'Nothing spent in {{month}}',
+    yearTitle: 'Nothing spent in 12 months',
+    seePending: 'See {{amount}} pending',
+    seeMonth: 'See {{month}}',
+    seeTransactions: 'See transactions',
+  },
+};

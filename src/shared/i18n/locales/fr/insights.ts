@@ -1,1 +1,43 @@
-export default {};
+export default {
+  title: 'Analyses',
+  tabs: { label: 'Affichage', category: 'Catégorie', location: 'Lieu', month: 'Par mois' },
+  spent: 'Dépensé',
+  pending: 'En attente',
+  purchaseCount_one: '{{count}} achat',
+  purchaseCount_other: '{{count}} achats',
+  noPurchases: 'Aucun achat',
+  netRefund: 'Plus remboursé que dépensé',
+  smallShare: 'Moins de {{percent}}',
+  footnote:
+    'Achats comptabilisés moins les remboursements. Un achat en attente compte dès qu’il est comptabilisé.',
+  comparison: {
+    less: '{{percent}} de moins qu’en {{month}}',
+    more: '{{percent}} de plus qu’en {{month}}',
+    same: 'Autant qu’en {{month}}',
+    partialMonth: 'Au {{date}}',
+  },
+  category: { chart: 'Dépenses par catégorie\u00A0: {{shares}}' },
+  location: {
+    online: 'En ligne',
+    unknown: 'Lieu non fourni',
+    cluster_one: '{{city}} et {{count}} autre lieu',
+    cluster_other: '{{city}} et {{count}} autres lieux',
+  },
+  trend: {
+    soFar: '{{month}}, à ce jour',
+    average: 'Moyenne mensuelle {{amount}}',
+    history: '12 derniers mois',
+  },
+  empty: {
+    noCardTitle: 'Aucune carte',
+    noCardMessage: 'Associez votre carte de débit pour voir où va votre argent.',
+    linkCard: 'Associer une carte',
+    noHistoryTitle: 'Aucune dépense',
+    message: 'Les achats apparaissent ici une fois comptabilisés, en général sous deux jours.',
+    monthTitle: 'Aucune dépense en {{month}}',
+    yearTitle: 'Aucune dépense en 12 mois',
+    seePending: 'Voir {{amount}} en attente',
+    seeMonth: 'Voir {{month}}',
+    seeTransactions: 'Voir les transactions',
+  },
+};
