@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from alder.core.database import create_upsert
 from alder.core.errors import InvalidInputError, NotFoundError, TooLargeError
-from alder.core.models import Base, generate_id
+from alder.core.models import generate_id
 from alder.merchants.models import MerchantLogo
 
 MAX_LOGO_BYTES = 512 * 1024

@@ -34,6 +34,7 @@ _ACRONYMS = frozenset({"atm", "ii", "iii", "nyc", "ne", "rei", "se", "uk", "ups"
 _ABBREVIATIONS = frozenset({"blvd", "ctr", "dr", "ft", "ltd", "mkt", "mr", "mrs", "mt", "rd", "st"})
 _PARTICLES = frozenset({"and", "at", "de", "des", "du", "en", "et", "for", "of", "on", "sur"})
 _DOMAIN_SUFFIXES = frozenset({"com", "io", "net", "org"})
+_POSTAL_CODE = re.compile(r"^\d{4,5} | \d{4,5}$")
 _CONTACT_TEXT = re.compile(r"\d{3}|[@:]|www\.|\.(?:com|net|org|io|co|tv)\b|\w\.\w+/", re.IGNORECASE)
 
 
@@ -75,7 +76,7 @@ def get_display_name(descriptor: str) -> str:
 @lru_cache(maxsize=_CACHE_SIZE)
 def clean_city(city: str | None) -> str | None:
     """Return the city's name, or None for the phone number or URL that online sellers send."""
-    text = _collapse_white_space(city or "")
+    text = _POSTAL_CODE.sub("", _collapse_white_space(city or ""))
     if not any(character.isalpha() for character in text) or _CONTACT_TEXT.search(text):
         return None
     return _recase_text(text)

@@ -15,10 +15,13 @@ INTERVAL_TOLERANCE_DAYS = 3
 AMOUNT_TOLERANCE_PERCENT = 20
 MIN_ON_SCHEDULE_RATIO = 0.6
 """Of the intervals between similar charges. Frequent shopping has a few on schedule by chance."""
+MIN_VARIABLE_PRICE_SHARE = 0.25
+"""Of the merchant's charges, for a series whose amounts all differ and that is not marked."""
 MAX_PRICE_CHANGE_FACTOR = 2
 """For a charge that the processor does not mark as recurring."""
 TYPICAL_AMOUNT_CHARGE_COUNT = 12
 
+_MIN_GROUP_CHANGE_RATIO = 0.15
 _ALL_FREQUENCIES: tuple[Frequency, ...] = ("weekly", "monthly", "yearly")
 # At a daily coffee shop, each single price returns about weekly.
 _FIXED_PRICE_FREQUENCIES: tuple[Frequency, ...] = ("monthly", "yearly")
@@ -63,11 +66,16 @@ def _group_by_amount(charges: list[Charge]) -> Iterator[tuple[list[Charge], Sequ
     for charge in charges:
         charges_by_amount[charge.amount_cents].append(charge)
 
-    for amount_cents, equal_charges in charges_by_amount.items():
+    previous_start = previous_end = 0
+    for amount_cents, equal_charges in sorted(charges_by_amount.items()):
+        yield equal_charges, _FIXED_PRICE_FREQUENCIES
         start = bisect_left(scaled_amounts, amount_cents * (100 - AMOUNT_TOLERANCE_PERCENT))
         end = bisect_right(scaled_amounts, amount_cents * (100 + AMOUNT_TOLERANCE_PERCENT))
-        yield [charges[index] for index in sorted(indexes[start:end])], _ALL_FREQUENCIES
-        yield equal_charges, _FIXED_PRICE_FREQUENCIES
+        # A long history has hundreds of large groups that differ by a charge or two.
+        changed_count = (start - previous_start) + (end - previous_end)
+        if changed_count >= (end - start) * _MIN_GROUP_CHANGE_RATIO:
+            previous_start, previous_end = start, end
+            yield [charges[index] for index in sorted(indexes[start:end])], _ALL_FREQUENCIES
 
 
 def _find_runs(group: list[Charge], frequencies: Sequence[Frequency]) -> Iterator[DetectedSeries]:
@@ -92,9 +100,21 @@ def _find_runs(group: list[Charge], frequencies: Sequence[Frequency]) -> Iterato
                 break
 
 
+def _is_coincidence(run: list[Charge], *, group_share: float) -> bool:
+    """Among many purchases at a shop, three of roughly one amount can be on schedule by chance."""
+    has_repeated_amount = len({charge.amount_cents for charge in run}) < len(run)
+    is_marked = any(charge.is_recurring for charge in run)
+    return not has_repeated_amount and not is_marked and group_share < MIN_VARIABLE_PRICE_SHARE
+
+
 def _find_earliest_run(charges: list[Charge]) -> DetectedSeries | None:
     """Start with the earliest, so that a series continues into the charges at its new price."""
-    runs = (run for group in _group_by_amount(charges) for run in _find_runs(*group))
+    runs = (
+        run
+        for group, frequencies in _group_by_amount(charges)
+        for run in _find_runs(group, frequencies)
+        if not _is_coincidence(run.charges, group_share=len(group) / len(charges))
+    )
     return min(runs, key=lambda run: run.charges, default=None)
 
 

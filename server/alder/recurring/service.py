@@ -28,8 +28,9 @@ _SELECT_LATEST_CHARGES = (
         IS_POSTED,
         Transaction.transaction_type == "purchase",
         Transaction.amount_cents > 0,
+        Transaction.channel != "atm",
     )
-    .order_by(Transaction.occurred_at.desc())
+    .order_by(Transaction.occurred_at.desc(), Transaction.id.desc())
     .limit(MAX_ANALYZED_CHARGE_COUNT)
 )
 _IS_MERCHANT_SERIES = (RecurringSeries.card_id == bindparam("card_id")) & (

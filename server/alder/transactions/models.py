@@ -37,7 +37,17 @@ class Transaction(Base):
 
     __tablename__ = "transactions"
     __table_args__ = (
-        Index("ix_transactions_paging", "card_id", "occurred_at", "id"),
+        # The columns after `id` let a filtered list skip rows without reading the table.
+        Index(
+            "ix_transactions_paging",
+            "card_id",
+            "occurred_at",
+            "id",
+            "status",
+            "category",
+            "location_key",
+            "search_text",
+        ),
         Index(
             "ix_transactions_totals",
             "card_id",
@@ -49,7 +59,7 @@ class Transaction(Base):
             "transaction_type",
             "amount_cents",
         ),
-        Index("ix_transactions_merchant", "card_id", "merchant_id", "occurred_at"),
+        Index("ix_transactions_merchant", "card_id", "merchant_id", "occurred_at", "id"),
         Index(
             "ix_transactions_refunds",
             "card_id",
