@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCard } from '@/features/cards/card-queries';
+import { BlockMerchantRow } from '@/features/controls/block-merchant-row';
 import { IgnoreMerchantRow } from '@/features/recurring/ignore-merchant-row';
 import { getItemKey } from '@/features/recurring/recurring-groups';
 import { type RecurringItem, useRecurring } from '@/features/recurring/recurring-queries';
@@ -30,6 +32,7 @@ export function RecurringScreen({
   const { cardId } = route.params;
   const { t } = useTranslation('recurring');
   const query = useRecurring(cardId);
+  const isCardClosed = useCard(cardId).data?.status === 'closed';
   const [selectedKey, setSelectedKey] = useState<string>();
   const selectedItem = query.data?.items.find((item) => getItemKey(item) === selectedKey);
   const closeSheet = (): void => setSelectedKey(undefined);
@@ -73,6 +76,9 @@ export function RecurringScreen({
             onPress={() => openCharges(selectedItem)}
           />
           <IgnoreMerchantRow item={selectedItem} onSaved={closeSheet} />
+          {isCardClosed ? null : (
+            <BlockMerchantRow cardId={cardId} merchant={selectedItem.merchant} />
+          )}
         </RecurringSheet>
       ) : null}
     </StackScreen>

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeclineExplanation } from '@/features/card-check/decline-explanation';
+import { DisputeRow } from '@/features/alerts/dispute-row';
 import { useCards } from '@/features/cards/card-queries';
+import { BlockMerchantRow } from '@/features/controls/block-merchant-row';
 import { MerchantCard } from '@/features/transactions/merchant-card';
 import { TransactionFacts } from '@/features/transactions/transaction-facts';
 import {
@@ -37,12 +40,18 @@ export function TransactionDetailScreen({
                 transaction={transaction}
                 cardLabel={card && formatCardLabel(card)}
               />
+              <DeclineExplanation
+                transaction={transaction}
+                violations={transaction.violations}
+                cardStatus={card?.status}
+              />
               <MerchantCard transaction={transaction} />
               <TransactionFacts transaction={transaction} />
               {query.isPlaceholderData && query.isPaused ? (
                 <Notice icon="cloud-offline" message={t('detail.partialOffline')} />
               ) : null}
               <RowGroup>
+                <DisputeRow cardId={cardId} transactionId={transaction.id} />
                 <ListRow
                   leading={<IconCircle icon="receipt" tone="muted" size="sm" />}
                   title={t('detail.merchantHistory')}
@@ -53,6 +62,9 @@ export function TransactionDetailScreen({
                     })
                   }
                 />
+                {card?.status === 'closed' ? null : (
+                  <BlockMerchantRow cardId={cardId} merchant={merchant} />
+                )}
               </RowGroup>
             </>
           );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AlertsButton } from '@/features/alerts/alerts-button';
 import { CardSelector } from '@/features/cards/card-selector';
 import { TransactionBrowser } from '@/features/transactions/transaction-browser';
 import { useTransactionBrowser } from '@/features/transactions/use-transaction-browser';
@@ -12,7 +13,12 @@ export function TransactionsScreen(): ReactElement {
   const { filter, setFilter, query } = state;
 
   return (
-    <TabScreen title={t('title')} scrollable={false} updatedAt={query.dataUpdatedAt}>
+    <TabScreen
+      title={t('title')}
+      actions={<AlertsButton />}
+      scrollable={false}
+      updatedAt={query.dataUpdatedAt}
+    >
       <TransactionBrowser
         state={state}
         cardSelector={

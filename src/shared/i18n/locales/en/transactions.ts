@@ -48,7 +48,6 @@ export default {
     searchMessage: 'Nothing found for “{{search}}”. Check the spelling or try a shorter search.',
     action: 'Show all transactions',
   },
-  olderOffline: 'Older transactions will load when you’re back online.',
   detail: {
     logo: '{{name}} logo',
     map: 'Map showing {{name}} in {{locality}}',

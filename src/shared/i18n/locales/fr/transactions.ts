@@ -49,7 +49,6 @@ export default {
       'Rien pour «\u00A0{{search}}\u00A0». Vérifiez l’orthographe ou raccourcissez la recherche.',
     action: 'Tout afficher',
   },
-  olderOffline: 'Les transactions plus anciennes se chargeront au retour de la connexion.',
   detail: {
     logo: 'Logo de {{name}}',
     map: 'Plan situant {{name}}\u00A0: {{locality}}',
