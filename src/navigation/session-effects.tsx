@@ -1,4 +1,5 @@
 import { usePushNotifications } from '@/features/alerts/use-push-notifications';
+import { usePositionUpdates } from '@/features/controls/use-position-updates';
 import { useLiveUpdates } from '@/features/live-updates/use-live-updates';
 import { useProfileLocale } from '@/shared/profile/profile-queries';
 
@@ -7,5 +8,6 @@ export function SessionEffects(): null {
   useProfileLocale();
   useLiveUpdates();
   usePushNotifications();
+  usePositionUpdates();
   return null;
 }

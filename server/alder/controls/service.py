@@ -10,11 +10,11 @@ from alder.audit.details import AuditDetails
 from alder.controls.models import ControlSet
 from alder.controls.positions import delete_unused_position
 from alder.core.errors import ConflictError
+from alder.rules.inputs import DEFAULT_RADIUS_KM
 from alder.rules.types import Category, LocationMode
 
 MIN_RADIUS_KM = 1
 MAX_RADIUS_KM = 100
-DEFAULT_RADIUS_KM = 50
 
 
 @dataclass(frozen=True, slots=True)

@@ -32,6 +32,7 @@ export const queryKeys = {
   },
   cardChecks: {
     all: ['cardChecks'],
+    trip: (params: QueryParams) => ['cardChecks', 'trip', params],
     plan: (cardId: string, plan: QueryParams) => ['cardChecks', cardId, plan],
   },
   limits: {
@@ -43,7 +44,6 @@ export const queryKeys = {
   travelNotices: {
     all: ['travelNotices'],
     list: (cardId: string) => ['travelNotices', 'list', cardId],
-    check: (params: QueryParams) => ['travelNotices', 'check', params],
   },
   transactions: {
     all: ['transactions'],

@@ -4,6 +4,18 @@ export default {
   retryAfter_other: 'Try again in {{count}} minutes.',
   /** By `ApiError.code`. */
   codes: {
+    stale_version: 'These controls are being changed on another phone. Please try again.',
+    limit_exists: 'You already have this limit. Edit it, or choose another period.',
+    too_many_limits: 'This card has as many limits as it can. Delete one to add another.',
+    unknown_category: 'Choose a merchant type from the list.',
+    unknown_merchant: 'Choose a seller that this card has been used with.',
+    travel_end_before_start: 'The last day can’t be before the first day.',
+    travel_start_in_past: 'The first day can’t be in the past.',
+    travel_end_in_past: 'The last day can’t be in the past.',
+    travel_too_long: 'A notice covers up to 180 days. Add a second one for the rest.',
+    travel_notice_closed: 'This notice has ended or was cancelled, so it can’t be changed.',
+    travel_notice_read_only: 'We filed this notice for you. Call us to change it.',
+    too_many_travel_notices: 'This card has as many notices as it can. Cancel one to add another.',
     network: 'We can’t reach Alder. Check your connection and try again.',
     timeout: 'This is taking too long. Please try again.',
     unexpected_response: 'Alder is unavailable right now. Please try again in a moment.',

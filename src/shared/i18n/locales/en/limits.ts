@@ -1,1 +1,83 @@
-export default {};
+export default {
+  title: 'Limits',
+  add: 'Add a limit',
+  footnote:
+    'A purchase that would go over a limit is declined. Pending purchases count, and we warn you at 80%.',
+  empty: {
+    title: 'No limits yet',
+    message:
+      'Cap what this card spends at one seller or type of merchant. We warn you at 80% and decline anything over.',
+    action: 'Set a limit',
+  },
+  summary: {
+    none: 'None set',
+    all_one: '{{count}} limit',
+    all_other: '{{count}} limits',
+    near_one: '{{count}} near its limit',
+    near_other: '{{count}} near their limit',
+    reached_one: '{{count}} limit reached',
+    reached_other: '{{count}} limits reached',
+  },
+  scopeTypes: { category: 'Merchant type', merchant: 'Seller' },
+  periods: { perTxn: 'Per transaction', daily: 'Daily', monthly: 'Monthly' },
+  terms: {
+    perTxn: 'Up to {{limit}} per transaction',
+    daily: 'Daily · resets at midnight',
+    monthly: 'Monthly · resets {{date}}',
+  },
+  usage: '{{used}} of {{limit}} used',
+  ofLimit: 'of {{limit}}',
+  status: {
+    available: '{{amount}} left',
+    near: 'Only {{amount}} left',
+    reached: 'Limit reached',
+    exceeded: '{{amount}} over',
+  },
+  form: {
+    createTitle: 'New limit',
+    editTitle: 'Edit limit',
+    scopeType: 'Kind of limit',
+    scope: 'Applies to',
+    placeholders: { category: 'Choose a merchant type', merchant: 'Choose a seller' },
+    scopeRequired: 'Choose what this limit applies to.',
+    period: 'Period',
+    periodHints: {
+      perTxn: 'Each purchase is checked on its own.',
+      daily: 'Resets at midnight. Today’s purchases already count.',
+      monthly: 'Resets on the 1st. This month’s purchases already count.',
+    },
+    amount: 'Amount',
+    save: 'Save limit',
+    saved: 'Limit saved.',
+  },
+  merchantPicker: {
+    search: 'Search sellers',
+    emptyTitle: 'No sellers yet',
+    emptyMessage: 'A seller appears here after your first purchase there with this card.',
+  },
+  preview: {
+    declined_one: 'Would have declined {{count}} purchase',
+    declined_other: 'Would have declined {{count}} purchases',
+    noneDeclined: 'Would have declined nothing',
+    basis_one: 'Out of {{count}} in the last {{dayCount}} days',
+    basis_other: 'Out of {{count}} in the last {{dayCount}} days',
+    noPurchases: 'No purchases in the last {{dayCount}} days',
+    noPurchasesMessage: 'There’s nothing to compare this limit with yet.',
+    usual: {
+      perTxn: '{{amount}} a purchase',
+      daily: '{{amount}} a day',
+      monthly: '{{amount}} a month',
+    },
+    usualCaptions: {
+      perTxn: 'What you usually spend',
+      daily: 'What you usually spend, on days you buy',
+      monthly: 'What you usually spend',
+    },
+  },
+  deletion: {
+    action: 'Delete limit',
+    title: 'Delete this limit?',
+    message: '{{name}} will no longer be capped by it. Your other limits and controls still apply.',
+    done: 'Limit deleted.',
+  },
+};

@@ -1,1 +1,86 @@
-export default {};
+export default {
+  title: 'Travel notices',
+  add: 'Add a travel notice',
+  empty: {
+    title: 'No trips planned',
+    message:
+      'Tell us where you’re going, and My region and International will let your card work there on those days.',
+    action: 'Plan a trip',
+  },
+  summary: {
+    none: 'No trips planned',
+    scheduled: '{{place}}, {{date}}',
+    active: '{{place}}, until {{date}}',
+  },
+  groups: { cardholder: 'Your trips', issuer: 'Filed for you', past: 'Past' },
+  issuerFootnote: 'To change a notice that we filed, call us.',
+  filedByIssuer: 'Filed by us',
+  statuses: { scheduled: 'Scheduled', active: 'Active', ended: 'Ended', cancelled: 'Cancelled' },
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  countdown_one: 'Starts tomorrow',
+  countdown_other: 'Starts in {{count}} days',
+  progress: 'Day {{dayNumber}} of {{dayCount}}',
+  picker: {
+    search: 'Search states and countries',
+    state: 'US state',
+    country: 'Country or territory',
+  },
+  form: {
+    createTitle: 'New travel notice',
+    editTitle: 'Edit travel notice',
+    notFound: 'Notice not found',
+    destinations: 'Destinations',
+    destinationsPlaceholder: 'Choose states or countries',
+    destinationsHint: 'Include layovers and states you drive through.',
+    addDestination: 'Add a destination',
+    destinationRequired: 'Choose at least one destination.',
+    tooManyDestinations:
+      'A notice takes up to {{max}} destinations. Add a second one for the rest.',
+    dates: 'Dates',
+    startDate: 'First day',
+    endDate: 'Last day',
+    noDate: 'Choose',
+    prompts: {
+      startDate: 'Tap the first day of your trip.',
+      endDate: 'Now tap the last day.',
+    },
+    duration_one: '{{count}} day, in your home time zone.',
+    duration_other: '{{count}} days, in your home time zone.',
+    startDateRequired: 'Choose the first day of your trip.',
+    endDateRequired: 'Choose the last day. For a day trip, tap the same day again.',
+    note: 'Note (optional)',
+    noteHint: 'Up to {{max}} characters.',
+    noteTooLong: 'Shorten the note to {{max}} characters.',
+    save: 'Save notice',
+  },
+  cancellation: {
+    action: 'Cancel this notice',
+    title: 'Cancel this notice?',
+    message:
+      'If your card is limited to your region or to the US, purchases at these destinations will be declined again.',
+    confirm: 'Cancel notice',
+    keep: 'Keep notice',
+    done: 'Travel notice cancelled.',
+  },
+  check: {
+    saved: 'Notice saved',
+    title: 'Will your card work there?',
+    footnote:
+      'We tried typical purchases against your controls and limits. Your balance isn’t checked.',
+    approved: 'Will work',
+    declined: 'Would be declined: {{reason}}.',
+    samples: {
+      hotel: 'Hotel, {{amount}}',
+      meal: 'Meal, {{amount}}',
+      ride: 'Ride app, {{amount}}',
+      fuel: 'Fuel, {{amount}}',
+      groceries: 'Groceries, {{amount}}',
+      cash: 'ATM cash, {{amount}}',
+    },
+    nearPhoneTitle: 'Your card follows your phone',
+    nearPhoneMessage:
+      'Without mobile data on the trip, your position can’t update and purchases can be declined. My region includes this trip and needs no signal.',
+    regionChosen: 'Your card now works in your region and on your trips.',
+  },
+};

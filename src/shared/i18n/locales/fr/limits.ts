@@ -1,1 +1,83 @@
-export default {};
+export default {
+  title: 'Plafonds',
+  add: 'Ajouter un plafond',
+  footnote:
+    'Un achat qui dépasserait un plafond est refusé. Les achats en attente comptent, et nous vous prévenons à 80 %.',
+  empty: {
+    title: 'Aucun plafond',
+    message:
+      'Limitez les dépenses chez un commerçant ou un type de commerce. Nous vous prévenons à 80 % et refusons tout dépassement.',
+    action: 'Fixer un plafond',
+  },
+  summary: {
+    none: 'Aucun',
+    all_one: '{{count}} plafond',
+    all_other: '{{count}} plafonds',
+    near_one: '{{count}} presque atteint',
+    near_other: '{{count}} presque atteints',
+    reached_one: '{{count}} plafond atteint',
+    reached_other: '{{count}} plafonds atteints',
+  },
+  scopeTypes: { category: 'Type de commerce', merchant: 'Commerçant' },
+  periods: { perTxn: 'Par achat', daily: 'Par jour', monthly: 'Par mois' },
+  terms: {
+    perTxn: 'Jusqu’à {{limit}} par achat',
+    daily: 'Par jour · jusqu’à minuit',
+    monthly: 'Par mois · repart le {{date}}',
+  },
+  usage: '{{used}} utilisés sur {{limit}}',
+  ofLimit: 'sur {{limit}}',
+  status: {
+    available: 'Reste {{amount}}',
+    near: 'Plus que {{amount}}',
+    reached: 'Atteint',
+    exceeded: 'Dépassé de {{amount}}',
+  },
+  form: {
+    createTitle: 'Nouveau plafond',
+    editTitle: 'Modifier le plafond',
+    scopeType: 'Type de plafond',
+    scope: 'S’applique à',
+    placeholders: { category: 'Choisir un type', merchant: 'Choisir un commerçant' },
+    scopeRequired: 'Choisissez à quoi s’applique ce plafond.',
+    period: 'Période',
+    periodHints: {
+      perTxn: 'Chaque achat est vérifié séparément.',
+      daily: 'Repart à zéro à minuit. Les achats du jour comptent déjà.',
+      monthly: 'Repart à zéro le 1er. Les achats du mois comptent déjà.',
+    },
+    amount: 'Montant',
+    save: 'Enregistrer le plafond',
+    saved: 'Plafond enregistré.',
+  },
+  merchantPicker: {
+    search: 'Rechercher un commerçant',
+    emptyTitle: 'Aucun commerçant',
+    emptyMessage: 'Un commerçant apparaît ici après un premier achat avec cette carte.',
+  },
+  preview: {
+    declined_one: 'Aurait refusé {{count}} achat',
+    declined_other: 'Aurait refusé {{count}} achats',
+    noneDeclined: 'N’aurait rien refusé',
+    basis_one: 'Sur {{count}} achat en {{dayCount}} jours',
+    basis_other: 'Sur {{count}} achats en {{dayCount}} jours',
+    noPurchases: 'Aucun achat depuis {{dayCount}} jours',
+    noPurchasesMessage: 'Il n’y a encore rien à comparer à ce plafond.',
+    usual: {
+      perTxn: '{{amount}} par achat',
+      daily: '{{amount}} par jour',
+      monthly: '{{amount}} par mois',
+    },
+    usualCaptions: {
+      perTxn: 'Votre dépense habituelle',
+      daily: 'Votre dépense habituelle, les jours d’achat',
+      monthly: 'Votre dépense habituelle',
+    },
+  },
+  deletion: {
+    action: 'Supprimer le plafond',
+    title: 'Supprimer ce plafond ?',
+    message: 'Il ne limitera plus « {{name}} ». Vos autres plafonds et contrôles restent actifs.',
+    done: 'Plafond supprimé.',
+  },
+};

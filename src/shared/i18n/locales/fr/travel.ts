@@ -1,1 +1,86 @@
-export default {};
+export default {
+  title: 'Avis de voyage',
+  add: 'Ajouter un avis de voyage',
+  empty: {
+    title: 'Aucun voyage prévu',
+    message:
+      'Dites-nous où vous allez : « Ma région » et « À l’étranger » laisseront votre carte y fonctionner ces jours-là.',
+    action: 'Prévoir un voyage',
+  },
+  summary: {
+    none: 'Aucun voyage',
+    scheduled: '{{place}}, {{date}}',
+    active: '{{place}}, jusqu’au {{date}}',
+  },
+  groups: { cardholder: 'Vos voyages', issuer: 'Déposés pour vous', past: 'Passés' },
+  issuerFootnote: 'Pour modifier un avis que nous avons déposé, appelez-nous.',
+  filedByIssuer: 'Déposé par nous',
+  statuses: { scheduled: 'Prévu', active: 'En cours', ended: 'Terminé', cancelled: 'Annulé' },
+  dayCount_one: '{{count}} jour',
+  dayCount_other: '{{count}} jours',
+  countdown_one: 'Départ demain',
+  countdown_other: 'Départ dans {{count}} jours',
+  progress: 'Jour {{dayNumber}} sur {{dayCount}}',
+  picker: {
+    search: 'Rechercher un État ou un pays',
+    state: 'État américain',
+    country: 'Pays ou territoire',
+  },
+  form: {
+    createTitle: 'Nouvel avis',
+    editTitle: 'Modifier l’avis',
+    notFound: 'Avis introuvable',
+    destinations: 'Destinations',
+    destinationsPlaceholder: 'Choisir des États ou pays',
+    destinationsHint: 'Pensez aux escales et aux États traversés.',
+    addDestination: 'Ajouter une destination',
+    destinationRequired: 'Choisissez au moins une destination.',
+    tooManyDestinations:
+      'Un avis compte {{max}} destinations au plus. Ajoutez-en un second pour la suite.',
+    dates: 'Dates',
+    startDate: 'Premier jour',
+    endDate: 'Dernier jour',
+    noDate: 'Choisir',
+    prompts: {
+      startDate: 'Touchez le premier jour du voyage.',
+      endDate: 'Touchez maintenant le dernier jour.',
+    },
+    duration_one: '{{count}} jour, à l’heure de votre domicile.',
+    duration_other: '{{count}} jours, à l’heure de votre domicile.',
+    startDateRequired: 'Choisissez le premier jour du voyage.',
+    endDateRequired: 'Choisissez le dernier jour. Pour une seule journée, touchez-la de nouveau.',
+    note: 'Note (facultative)',
+    noteHint: '{{max}} caractères au plus.',
+    noteTooLong: 'Réduisez la note à {{max}} caractères.',
+    save: 'Enregistrer l’avis',
+  },
+  cancellation: {
+    action: 'Annuler cet avis',
+    title: 'Annuler cet avis ?',
+    message:
+      'Si votre carte est limitée à votre région ou aux États-Unis, les achats à ces destinations seront de nouveau refusés.',
+    confirm: 'Annuler l’avis',
+    keep: 'Garder l’avis',
+    done: 'Avis de voyage annulé.',
+  },
+  check: {
+    saved: 'Avis enregistré',
+    title: 'Votre carte passera-t-elle ?',
+    footnote:
+      'Nous avons soumis des achats courants à vos contrôles et plafonds. Le solde n’est pas vérifié.',
+    approved: 'Accepté',
+    declined: 'Serait refusé : {{reason}}.',
+    samples: {
+      hotel: 'Hôtel, {{amount}}',
+      meal: 'Repas, {{amount}}',
+      ride: 'Course en VTC, {{amount}}',
+      fuel: 'Carburant, {{amount}}',
+      groceries: 'Épicerie, {{amount}}',
+      cash: 'Retrait, {{amount}}',
+    },
+    nearPhoneTitle: 'Votre carte suit votre téléphone',
+    nearPhoneMessage:
+      'Sans données mobiles en voyage, votre position ne s’actualise pas et des achats peuvent être refusés. « Ma région » inclut ce voyage et se passe de réseau.',
+    regionChosen: 'Votre carte fonctionne dans votre région et lors de vos voyages.',
+  },
+};

@@ -1,0 +1,104 @@
+import {
+  keepPreviousData,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { type Schemas, unwrapResponse } from '@/shared/api/api-client';
+import { useApi } from '@/shared/api/api-context';
+import { queryKeys } from '@/shared/api/query-keys';
+
+export type SpendLimit = Schemas['SpendLimit'];
+export type LimitTerms = Omit<Schemas['CreateLimitRequest'], 'cardId'>;
+
+export type LimitPreview = Schemas['LimitBacktest'] & {
+  terms: LimitTerms;
+  declinedCharges: Schemas['SubscriptionCharge'][];
+};
+
+export function useLimits(cardId: string): UseQueryResult<SpendLimit[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.limits.list(cardId),
+    queryFn: async () =>
+      (await unwrapResponse(api.GET('/limits', { params: { query: { cardId } } }))).items,
+  });
+}
+
+/** Starts from the cached list. Its data outlives a deletion, so an open form stays mounted. */
+export function useLimit(cardId: string, limitId: string): UseQueryResult<SpendLimit> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: queryKeys.limits.detail(limitId),
+    queryFn: () => unwrapResponse(api.GET('/limits/{limitId}', { params: { path: { limitId } } })),
+    initialData: () =>
+      queryClient
+        .getQueryData<SpendLimit[]>(queryKeys.limits.list(cardId))
+        ?.find(({ id }) => id === limitId),
+    staleTime: 0,
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}
+
+/** What a limit with `terms` would have declined recently, and which subscriptions it will stop. */
+export function useLimitPreview(cardId: string, terms: LimitTerms): UseQueryResult<LimitPreview> {
+  const api = useApi();
+  const params = { path: { cardId }, query: terms };
+  return useQuery({
+    queryKey: queryKeys.limits.backtest({ cardId, ...terms }),
+    async queryFn() {
+      const [backtest, charges] = await Promise.all([
+        unwrapResponse(api.GET('/cards/{cardId}/limit-backtest', { params })),
+        unwrapResponse(api.GET('/cards/{cardId}/subscriptions-over-limit', { params })),
+      ]);
+      return { ...backtest, terms, declinedCharges: charges.items };
+    },
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}
+
+function useLimitMutation<Variables>(
+  cardId: string,
+  mutationFn: (variables: Variables) => Promise<unknown>,
+): UseMutationResult<unknown, Error, Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    // Also after a failure: the server may have applied a change whose response was lost.
+    async onSettled(_response, error) {
+      void queryClient.invalidateQueries({
+        queryKey: queryKeys.controls.subscriptionChecks(cardId),
+      });
+      const refetch = queryClient.invalidateQueries({ queryKey: queryKeys.limits.list(cardId) });
+      // The form stays open until the list behind it shows the change.
+      if (!error) await refetch;
+    },
+  });
+}
+
+/** Updates the limit `limitId`, or creates one. */
+export function useSaveLimit(
+  cardId: string,
+  limitId?: string,
+): UseMutationResult<unknown, Error, LimitTerms> {
+  const api = useApi();
+  return useLimitMutation(cardId, (terms: LimitTerms) =>
+    limitId === undefined
+      ? api.POST('/limits', { body: { cardId, ...terms } })
+      : api.PATCH('/limits/{limitId}', { params: { path: { limitId } }, body: terms }),
+  );
+}
+
+export function useDeleteLimit(cardId: string): UseMutationResult<unknown, Error, string> {
+  const api = useApi();
+  return useLimitMutation(cardId, (limitId: string) =>
+    api.DELETE('/limits/{limitId}', { params: { path: { limitId } } }),
+  );
+}

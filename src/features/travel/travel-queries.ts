@@ -1,0 +1,69 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { type Schemas, unwrapResponse } from '@/shared/api/api-client';
+import { useApi } from '@/shared/api/api-context';
+import { queryKeys } from '@/shared/api/query-keys';
+
+export type TravelNotice = Schemas['TravelNotice'];
+export type Trip = Omit<Schemas['CreateTravelNoticeRequest'], 'cardId'>;
+
+export function isNoticeOpen({ status }: TravelNotice): boolean {
+  return status === 'scheduled' || status === 'active';
+}
+
+/** The cardholder's own notices first; open ones soonest first, then past ones. */
+export function useTravelNotices(cardId: string): UseQueryResult<TravelNotice[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.travelNotices.list(cardId),
+    queryFn: async () =>
+      (await unwrapResponse(api.GET('/travel-notices', { params: { query: { cardId } } }))).items,
+  });
+}
+
+function useNoticeMutation<Variables>(
+  cardId: string,
+  mutationFn: (variables: Variables) => Promise<TravelNotice>,
+): UseMutationResult<TravelNotice, Error, Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    // Also after a failure: the server may have applied a change whose response was lost.
+    async onSettled(_notice, error) {
+      const queryKey = queryKeys.travelNotices.list(cardId);
+      const refetch = queryClient.invalidateQueries({ queryKey });
+      // The form stays open until the list behind it shows the change.
+      if (!error) await refetch;
+    },
+  });
+}
+
+/** Updates the notice `noticeId`, or creates one. */
+export function useSaveTravelNotice(
+  cardId: string,
+  noticeId?: string,
+): UseMutationResult<TravelNotice, Error, Trip> {
+  const api = useApi();
+  return useNoticeMutation(cardId, (trip: Trip) =>
+    unwrapResponse(
+      noticeId === undefined
+        ? api.POST('/travel-notices', { body: { cardId, ...trip } })
+        : api.PATCH('/travel-notices/{noticeId}', { params: { path: { noticeId } }, body: trip }),
+    ),
+  );
+}
+
+export function useCancelTravelNotice(
+  cardId: string,
+): UseMutationResult<TravelNotice, Error, string> {
+  const api = useApi();
+  return useNoticeMutation(cardId, (noticeId: string) =>
+    unwrapResponse(api.DELETE('/travel-notices/{noticeId}', { params: { path: { noticeId } } })),
+  );
+}
