@@ -9,6 +9,7 @@ from fastapi import FastAPI
 from alder.api.error_responses import ErrorResponse, add_error_handlers
 from alder.api.hashing_limits import HashingSemaphores
 from alder.api.live_subscriptions import LiveSubscriptions
+from alder.api.processor_threads import create_processor_limiter
 from alder.api.request_limits import RequestLimitMiddleware
 from alder.api.routers import ROUTERS
 from alder.context import ServerContext
@@ -56,6 +57,7 @@ def create_app(context: ServerContext, job_runner: JobRunner) -> FastAPI:
     app.state.context = context
     app.state.job_runner = job_runner
     app.state.hashing_semaphores = HashingSemaphores()
+    app.state.processor_limiter = create_processor_limiter(context.database)
     app.state.live_subscriptions = LiveSubscriptions()
     context.database.add_commit_listener(JobReference, job_runner.dispatch_job)
     context.database.add_commit_listener(LiveEvent, context.event_bus.publish_event)

@@ -101,7 +101,7 @@ def save_transaction(
     current: TransactionState,
     messages: Sequence[StoredMessage],
 ) -> None:
-    columns = _get_state_columns(current) | _get_original_amount_columns(current, messages)
+    columns = get_state_columns(current) | _get_original_amount_columns(current, messages)
     transaction_id = current.source.transaction_id
     key = {"card_id": card_id, "id": transaction_id}
     if previous is None:
@@ -109,11 +109,11 @@ def save_transaction(
     else:
         update_key = {"key_card_id": card_id, "key_id": transaction_id}
         session.connection().execute(_UPDATE_TRANSACTION, columns | update_key)
-    old_rows = [_get_state_columns(previous) | key] if previous else []
+    old_rows = [get_state_columns(previous) | key] if previous else []
     update_daily_spend(session, old_rows=old_rows, new_rows=[columns | key])
 
 
-def _get_state_columns(state: TransactionState) -> dict[str, Any]:
+def get_state_columns(state: TransactionState) -> dict[str, Any]:
     source = state.source
     merchant = source.merchant
     city = clean_city(merchant.city)
