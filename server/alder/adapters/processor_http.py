@@ -1,4 +1,4 @@
-"""The production `ProcessorClient`. docs/processor-client.md describes its calls."""
+"""The production `ProcessorClient`. docs/processor-integration.md describes its calls."""
 
 from typing import Annotated, Any, Literal, TypeVar
 from urllib.parse import quote
