@@ -3,6 +3,7 @@ import unicodedata
 
 def normalize_search_text(text: str) -> str:
     """Fold case, accents, apostrophes and white space, so that `cafe` equals ` CAFÉ`."""
-    decomposed = unicodedata.normalize("NFKD", text.casefold().replace("’", "'"))
-    letters = "".join(character for character in decomposed if not unicodedata.combining(character))
+    letters = unicodedata.normalize("NFKD", text.casefold().replace("’", "'"))
+    if not letters.isascii():
+        letters = "".join(letter for letter in letters if not unicodedata.combining(letter))
     return " ".join(letters.split())
