@@ -47,7 +47,9 @@ export async function renderApp({ session, link, prepare }: RenderAppOptions = {
     const App = createApp(adapters);
     render(<App />);
     await waitFor(() => expect(screen.root.findAllByType('Text' as never)).not.toHaveLength(0));
-    if (adapters.biometrics.outcome === 'success' && adapters.biometrics.enrolledType !== null) {
+    const { outcome, enrolledType } = adapters.biometrics;
+    const isBiometricUnlockEnabled = await AsyncStorage.getItem(BIOMETRIC_UNLOCK_STORAGE_KEY);
+    if (isBiometricUnlockEnabled === 'true' && outcome === 'success' && enrolledType !== null) {
       await waitFor(() => expect(screen.queryByTestId('lock-screen')).toBeNull());
     }
   }

@@ -19,6 +19,8 @@ export type Cardholder = Credentials & { card: IssuedCard };
 type ProcessorCard = Pick<IssuedCard, 'processorCardId'>;
 type MessageFields = { merchant?: Record<string, unknown>; [field: string]: unknown };
 
+const MAX_SIGN_IN_FAILURE_COUNT = 5;
+
 const DEMO_CREDENTIALS = { username: 'maya', password: 'portland-rain' };
 
 const DEFAULT_MERCHANT = {
@@ -110,6 +112,13 @@ export function createServerClient(url: string) {
         sendRequest: (method: string, path: string, body?: unknown) =>
           sendRequest(method, path, body, token),
       };
+    },
+
+    /** Sends wrong passwords until the server locks sign-in for `username`. */
+    async lockSignIn(username: string) {
+      for (let attempt = 0; attempt < MAX_SIGN_IN_FAILURE_COUNT; attempt += 1) {
+        await sendRequest('POST', '/auth/login', { username, password: 'wrong' }).catch(() => {});
+      }
     },
 
     /** Resolves to the API's card, with the `processorCardId` that processor messages need. */

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/shared/ui/button';
+import { Text } from '@/shared/ui/text';
 
 /** Mail takes a moment to arrive, and a new code would replace the one on its way. */
 export const RESEND_DELAY_MS = 30_000;
@@ -30,13 +31,11 @@ export function ResendCodeButton({ sentAt, ...buttonProps }: ResendCodeButtonPro
     return () => clearInterval(interval);
   }, [isWaiting]);
 
-  return (
-    <Button
-      variant="text"
-      size="sm"
-      label={isWaiting ? t('verifyCode.resendCountdown', { seconds }) : t('verifyCode.resend')}
-      disabled={isWaiting}
-      {...buttonProps}
-    />
+  return isWaiting ? (
+    <Text variant="footnote" tabular className="py-3 text-center">
+      {t('verifyCode.resendCountdown', { seconds })}
+    </Text>
+  ) : (
+    <Button variant="text" size="sm" label={t('verifyCode.resend')} {...buttonProps} />
   );
 }

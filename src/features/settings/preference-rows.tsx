@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/shared/api/error-message';
+import { getTimeZoneName, US_TIME_ZONES } from '@/shared/format/time-zone-name';
 import { getDeviceTimeZone, type Language, type Locale } from '@/shared/i18n/locale';
 import { type ThemePreference, usePreferences } from '@/shared/preferences/preferences-store';
 import { useUpdateProfile } from '@/shared/profile/profile-queries';
@@ -65,23 +66,15 @@ export function LanguageRow(): ReactElement {
   );
 }
 
-/** `America/Port_of_Spain` gives `Port of Spain`. */
-function getCityName(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-}
-
 /** Offers the US time zones, the current one, and the phone's for a cardholder abroad. */
 export function TimeZoneRow(): ReactElement {
   const { t } = useTranslation('settings');
   const setting = useLocaleSetting('timeZone');
-  const names: Record<string, string> = t('timeZone.names', { returnObjects: true });
   const deviceTimeZone = getDeviceTimeZone();
-  const options = [...new Set([deviceTimeZone, setting.value, ...Object.keys(names)])].map(
-    (value) => ({
-      value,
-      label: names[value] ?? getCityName(value),
-      subtitle: value === deviceTimeZone ? t('timeZone.device') : undefined,
-    }),
-  );
+  const options = [...new Set([deviceTimeZone, setting.value, ...US_TIME_ZONES])].map((value) => ({
+    value,
+    label: getTimeZoneName(value),
+    subtitle: value === deviceTimeZone ? t('timeZone.device') : undefined,
+  }));
   return <PickerRow icon="time" title={t('timeZone.title')} options={options} {...setting} />;
 }

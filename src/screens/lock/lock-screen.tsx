@@ -11,12 +11,15 @@ import { createPasswordSchema } from '@/features/auth/auth-schemas';
 import { BiometricFailureNotice } from '@/features/auth/biometric-failure-notice';
 import { PasswordField } from '@/features/auth/password-field';
 import { SignOutSheet } from '@/features/auth/sign-out-sheet';
+import { StepHeading } from '@/features/auth/step-heading';
 import { useBiometricUnlock } from '@/features/auth/use-biometric-unlock';
 import { useProfile } from '@/shared/profile/profile-queries';
-import { Button, ButtonRow } from '@/shared/ui/button';
+import { Button } from '@/shared/ui/button';
 import { EmptyState } from '@/shared/ui/empty-state';
+import { IconButton } from '@/shared/ui/icon-button';
 import { ScreenFrame } from '@/shared/ui/screen-frame';
 import { SupportCallButton } from '@/shared/ui/support-call-button';
+import { Wordmark } from '@/shared/ui/wordmark';
 
 /** Keeps the keyboard and Android's back button from reaching the screens under the lock. */
 function useInputIsolation(): void {
@@ -50,62 +53,74 @@ export function LockScreen(): ReactElement {
   const hasPasswordField =
     !isAvailable || isPasswordRequested || result === 'failed' || result === 'unavailable';
 
-  const biometricButton =
-    isAvailable && method ? (
-      <Button
-        icon={method.icon}
-        variant={hasPasswordField ? 'secondary' : 'primary'}
-        label={t('lock.unlockWith', { method: method.name })}
-        onPress={showPrompt}
-      />
-    ) : null;
+  const greeting = {
+    title: name ? t('lock.titleWithName', { name }) : t('lock.title'),
+    message: t('lock.message'),
+  };
+  const promptButton = isAvailable &&
+    method && {
+      icon: method.icon,
+      label: t('lock.unlockWith', { method: method.name }),
+      onPress: showPrompt,
+    };
 
-  const footer = hasPasswordField ? (
-    <>
-      <Button label={t('lock.submit')} loading={passwordUnlock.isPending} onPress={submitForm} />
-      {biometricButton}
-    </>
-  ) : (
-    <>
-      {biometricButton}
-      <Button
-        variant="secondary"
-        label={t('lock.usePassword')}
-        onPress={() => setIsPasswordRequested(true)}
+  const header = (
+    <View className="flex-row items-center gap-2 px-5 pb-3 pt-2">
+      <View className="flex-1">
+        <Wordmark />
+      </View>
+      <SupportCallButton iconOnly />
+      <IconButton
+        icon="log-out-outline"
+        accessibilityLabel={t('signOut.confirm')}
+        onPress={() => setIsSignOutVisible(true)}
       />
-    </>
+    </View>
   );
 
   return (
     <View testID="lock-screen" className="flex-1">
-      <ScreenFrame footer={footer}>
-        <ButtonRow>
-          <SupportCallButton variant="text" size="sm" className="-ml-3 mr-auto" />
-          <Button
-            variant="text"
-            size="sm"
-            className="-mr-3"
-            label={t('signOut.confirm')}
-            onPress={() => setIsSignOutVisible(true)}
-          />
-        </ButtonRow>
-        <EmptyState
-          icon="lock-closed"
-          title={name ? t('lock.titleWithName', { name }) : t('lock.title')}
-          message={t('lock.message')}
-        />
-        {passwordUnlock.isIdle ? <BiometricFailureNotice result={result} /> : null}
-        <AuthErrorNotice error={passwordUnlock.error} />
-        {hasPasswordField ? (
+      {hasPasswordField ? (
+        <ScreenFrame
+          header={header}
+          footer={
+            <Button
+              label={t('lock.submit')}
+              loading={passwordUnlock.isPending}
+              onPress={submitForm}
+            />
+          }
+        >
+          <StepHeading {...greeting} />
+          {passwordUnlock.isIdle ? <BiometricFailureNotice result={result} /> : null}
+          <AuthErrorNotice error={passwordUnlock.error} />
           <PasswordField
             control={form.control}
             name="password"
             label={t('fields.password')}
+            hint={t('lock.passwordHint')}
             autoFocus={isPasswordRequested}
             onSubmitEditing={() => submitForm()}
           />
-        ) : null}
-      </ScreenFrame>
+          {promptButton ? <Button variant="text" size="sm" {...promptButton} /> : null}
+        </ScreenFrame>
+      ) : (
+        <ScreenFrame
+          header={header}
+          footer={
+            <>
+              {promptButton ? <Button {...promptButton} /> : null}
+              <Button
+                variant="secondary"
+                label={t('lock.usePassword')}
+                onPress={() => setIsPasswordRequested(true)}
+              />
+            </>
+          }
+        >
+          <EmptyState icon="lock-closed" {...greeting} />
+        </ScreenFrame>
+      )}
       <SignOutSheet visible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
     </View>
   );

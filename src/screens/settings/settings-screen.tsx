@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAlertPreferencesSummary } from '@/features/alerts/use-alert-preferences-summary';
 import { BiometricUnlockRow } from '@/features/auth/biometric-unlock-row';
 import { SignOutSheet } from '@/features/auth/sign-out-sheet';
 import { LanguageRow, ThemeRow, TimeZoneRow } from '@/features/settings/preference-rows';
@@ -24,6 +25,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
   const { t } = useTranslation(['settings', 'common']);
   const { supportPhoneNumber } = useAdapters().config;
   const profileQuery = useProfile();
+  const alertSummary = useAlertPreferencesSummary();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
   return (
@@ -37,7 +39,8 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
           <ListRow
             leading={<IconCircle icon="notifications" tone="warning" size="sm" />}
             title={t('alertPreferences.title')}
-            subtitle={t('alertPreferences.subtitle')}
+            subtitle={alertSummary?.text ?? t('alertPreferences.subtitle')}
+            subtitleTone={alertSummary?.tone}
             onPress={() => navigation.navigate('AlertPreferences')}
           />
         </RowGroup>

@@ -10,6 +10,7 @@ import { useRequestSignInCode } from '@/features/auth/auth-mutations';
 import { createPasswordSchema, createUsernameSchema } from '@/features/auth/auth-schemas';
 import { CardIllustration } from '@/features/auth/card-illustration';
 import { PasswordField } from '@/features/auth/password-field';
+import { useIsKeyboardVisible } from '@/features/auth/use-is-keyboard-visible';
 import { UsernameField } from '@/features/auth/username-field';
 import type { StackScreenProps } from '@/shared/routes/routes';
 import { useSession } from '@/shared/session/session-context';
@@ -27,6 +28,7 @@ const MIN_ILLUSTRATED_HEIGHT = 760;
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('auth');
   const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isOnline = useIsOnline();
   const hasSessionEnded = useSession((state) => state.endReason === 'unauthorized');
   const codeRequest = useRequestSignInCode();
@@ -50,25 +52,28 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
   }
 
   const showsSessionEnded = hasSessionEnded && codeRequest.isIdle;
-  const hasNotice = showsSessionEnded || codeRequest.isError || !isOnline;
+  // A notice or the keyboard takes the room of everything but the wordmark and the form.
+  const isCompact = isKeyboardVisible || showsSessionEnded || codeRequest.isError || !isOnline;
 
   return (
     <ScreenFrame
       footer={
         <>
           <Button label={t('signIn.submit')} loading={codeRequest.isPending} onPress={submitForm} />
-          <SupportCallButton variant="text" size="sm" />
+          {isKeyboardVisible ? null : <SupportCallButton variant="text" size="sm" />}
         </>
       }
     >
       <View className="grow items-center justify-center gap-1 py-4">
-        {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && !hasNotice ? <CardIllustration /> : null}
+        {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && !isCompact ? <CardIllustration /> : null}
         <View accessible role="heading">
           <Wordmark variant="hero" />
         </View>
-        <Text tone="muted" className="text-center">
-          {t('signIn.tagline')}
-        </Text>
+        {isCompact ? null : (
+          <Text tone="muted" className="text-center">
+            {t('signIn.tagline')}
+          </Text>
+        )}
       </View>
       {showsSessionEnded ? <Notice message={t('signIn.sessionEnded')} /> : null}
       <AuthErrorNotice error={codeRequest.error} />

@@ -46,7 +46,7 @@ export default {
     success: 'Password reset. Sign in with your new one.',
   },
   biometrics: {
-    names: { face: 'face unlock', fingerprint: 'your fingerprint', generic: 'biometrics' },
+    names: { face: 'face recognition', fingerprint: 'your fingerprint', generic: 'biometrics' },
     prompt: 'Unlock Alder',
     failed: 'Your phone didn’t recognize you.',
     unavailable: 'Biometric unlock isn’t available right now. Check your phone’s settings.',
@@ -62,6 +62,7 @@ export default {
     titleWithName: 'Welcome back, {{name}}',
     message: 'Alder is locked to protect your cards.',
     unlockWith: 'Unlock with {{method}}',
+    passwordHint: 'Forgot it? Sign out to reset it.',
     usePassword: 'Use password',
     submit: 'Unlock',
   },

@@ -9,6 +9,7 @@ export default {
     close: 'Close',
     continue: 'Continue',
     delete: 'Delete',
+    dismiss: 'Dismiss',
     done: 'Done',
     edit: 'Edit',
     notNow: 'Not now',
@@ -52,6 +53,7 @@ export default {
   offline: {
     title: 'You’re offline',
     callToFreeze: 'To freeze a card, call us.',
+    olderItems: 'Older items will load when you’re back online.',
     noCacheTitle: 'Not available offline',
     noCacheMessage: 'This will load as soon as you’re back online.',
   },

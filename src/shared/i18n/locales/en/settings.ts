@@ -39,6 +39,7 @@ export default {
     noOthersMessage: 'Only this phone is signed in to your account.',
     footnote: 'Lost a phone, or don’t recognize one? Sign it out, then change your password.',
     revoke: {
+      label: 'Sign out {{name}}',
       title: 'Sign out {{name}}?',
       message: 'It loses access to your account and stops getting alerts right away.',
       confirm: 'Sign out device',
@@ -50,6 +51,7 @@ export default {
       confirm_one: 'Freeze my card',
       confirm_other: 'Freeze {{count}} cards',
       decline: 'No, it’s safe',
+      failure: 'We couldn’t confirm the freeze. Try again, or call us.',
       success_one: 'Your card is frozen.',
       success_other: 'Your cards are frozen.',
     },

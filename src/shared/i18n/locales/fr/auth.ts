@@ -22,8 +22,9 @@ export default {
     advice: 'Pour geler une carte tout de suite, appelez-nous.',
   },
   verifyCode: {
-    title: 'Consultez vos e-mails',
-    message: 'Nous avons envoyé un code à l’adresse de votre compte. Il est valable 5 minutes.',
+    title: 'Saisissez le code',
+    message:
+      'Nous avons envoyé un code à l’adresse e-mail de votre compte. Il est valable 5 minutes.',
     submit: 'Vérifier',
     resend: 'Envoyer un nouveau code',
     resendCountdown: 'Nouveau code dans {{seconds}} s',
@@ -65,6 +66,7 @@ export default {
     titleWithName: 'Bonjour, {{name}}',
     message: 'Alder est verrouillé pour protéger vos cartes.',
     unlockWith: 'Ouvrir avec {{method}}',
+    passwordHint: 'Oublié ? Déconnectez-vous pour le réinitialiser.',
     usePassword: 'Utiliser le mot de passe',
     submit: 'Déverrouiller',
   },

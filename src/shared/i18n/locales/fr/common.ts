@@ -9,6 +9,7 @@ export default {
     close: 'Fermer',
     continue: 'Continuer',
     delete: 'Supprimer',
+    dismiss: 'Masquer',
     done: 'Terminé',
     edit: 'Modifier',
     notNow: 'Plus tard',
@@ -52,6 +53,7 @@ export default {
   offline: {
     title: 'Vous êtes hors ligne',
     callToFreeze: 'Pour geler une carte, appelez-nous.',
+    olderItems: 'La suite s’affichera dès le retour de la connexion.',
     noCacheTitle: 'Indisponible hors ligne',
     noCacheMessage: 'Le contenu s’affichera dès le retour de la connexion.',
   },

@@ -39,6 +39,7 @@ export default {
     noOthersMessage: 'Seul ce téléphone est connecté à votre compte.',
     footnote: 'Un appareil perdu ou inconnu ? Déconnectez-le, puis changez votre mot de passe.',
     revoke: {
+      label: 'Déconnecter {{name}}',
       title: 'Déconnecter {{name}} ?',
       message: 'Cet appareil perd aussitôt l’accès à votre compte et ne reçoit plus d’alertes.',
       confirm: 'Déconnecter l’appareil',
@@ -51,6 +52,7 @@ export default {
       confirm_one: 'Geler ma carte',
       confirm_other: 'Geler {{count}} cartes',
       decline: 'Non, il est en lieu sûr',
+      failure: 'Le gel n’a pas pu être confirmé. Réessayez ou appelez-nous.',
       success_one: 'Votre carte est gelée.',
       success_other: 'Vos cartes sont gelées.',
     },

@@ -1,0 +1,40 @@
+import type { IconName } from '@/shared/theme/icon-name';
+import type { Tone } from '@/shared/theme/tokens';
+
+import type { AuditEvent } from './audit-queries';
+
+export const ACTION_STYLES: Record<AuditEvent['action'], { icon: IconName; tone: Tone }> = {
+  signedIn: { icon: 'log-in', tone: 'accent' },
+  signedOut: { icon: 'log-out', tone: 'muted' },
+  signInLocked: { icon: 'lock-closed', tone: 'danger' },
+  sessionRevoked: { icon: 'phone-portrait', tone: 'warning' },
+  passwordChanged: { icon: 'key', tone: 'warning' },
+  passwordReset: { icon: 'key', tone: 'warning' },
+  userUnlocked: { icon: 'lock-open', tone: 'accent' },
+  userDisabled: { icon: 'person', tone: 'danger' },
+  userEnabled: { icon: 'person', tone: 'accent' },
+  emailChanged: { icon: 'mail', tone: 'accent' },
+  homeStatesChanged: { icon: 'home', tone: 'accent' },
+  timeZoneChanged: { icon: 'time', tone: 'muted' },
+  alertPreferencesChanged: { icon: 'notifications', tone: 'muted' },
+  cardLinked: { icon: 'card', tone: 'accent' },
+  cardFrozen: { icon: 'snow', tone: 'frozen' },
+  cardUnfrozen: { icon: 'sunny', tone: 'accent' },
+  cardClosed: { icon: 'close-circle', tone: 'danger' },
+  controlsChanged: { icon: 'options', tone: 'accent' },
+  merchantBlocked: { icon: 'ban', tone: 'danger' },
+  merchantUnblocked: { icon: 'storefront', tone: 'accent' },
+  limitCreated: { icon: 'speedometer', tone: 'accent' },
+  limitUpdated: { icon: 'speedometer', tone: 'accent' },
+  limitDeleted: { icon: 'speedometer', tone: 'muted' },
+  travelNoticeCreated: { icon: 'airplane', tone: 'frozen' },
+  travelNoticeUpdated: { icon: 'airplane', tone: 'frozen' },
+  travelNoticeCancelled: { icon: 'airplane', tone: 'muted' },
+  overrideCreated: { icon: 'timer', tone: 'warning' },
+  overrideCancelled: { icon: 'timer', tone: 'muted' },
+  overrideUsed: { icon: 'timer', tone: 'accent' },
+  alertAnswered: { icon: 'shield-half', tone: 'warning' },
+  walletRequested: { icon: 'wallet', tone: 'muted' },
+  walletAdded: { icon: 'wallet', tone: 'warning' },
+  walletRemoved: { icon: 'wallet', tone: 'muted' },
+};

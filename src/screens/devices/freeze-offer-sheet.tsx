@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type Card, useSetCardFrozen } from '@/features/cards/card-queries';
+import { useErrorMessage } from '@/shared/api/error-message';
+import { formatCardLabel } from '@/shared/format/card-name';
+import { ConfirmationSheet } from '@/shared/ui/confirmation-sheet';
+import { IconCircle } from '@/shared/ui/icon-circle';
+import { ListRow } from '@/shared/ui/list-row';
+import { Notice } from '@/shared/ui/notice';
+import { SupportCallButton } from '@/shared/ui/support-call-button';
+import { RowGroup } from '@/shared/ui/surface';
+import { showToast } from '@/shared/ui/toast';
+
+type FreezeOfferSheetProps = { activeCards: Card[]; onClose(): void };
+
+/** Follows a revocation, which does not stop the wallet of a stolen phone from paying. */
+export function FreezeOfferSheet({ activeCards, onClose }: FreezeOfferSheetProps): ReactElement {
+  const { t } = useTranslation('settings');
+  const getErrorMessage = useErrorMessage();
+  const { mutateAsync: setCardFrozen } = useSetCardFrozen();
+  const freezing = useMutation({
+    mutationFn: (cards: Card[]) =>
+      Promise.all(cards.map(({ id }) => setCardFrozen({ cardId: id, frozen: true }))),
+    onSuccess({ length: count }) {
+      showToast({ type: 'success', message: t('devices.freeze.success', { count }) });
+      onClose();
+    },
+    onError: () => showToast({ type: 'error', message: t('devices.freeze.failure') }),
+  });
+
+  return (
+    <ConfirmationSheet
+      visible
+      icon="snow"
+      variant="frozen"
+      title={t('devices.freeze.title')}
+      message={t('devices.freeze.message')}
+      confirmLabel={t('devices.freeze.confirm', { count: activeCards.length })}
+      cancelLabel={t('devices.freeze.decline')}
+      loading={freezing.isPending}
+      onConfirm={() => freezing.mutate(activeCards)}
+      onClose={onClose}
+    >
+      <RowGroup>
+        {activeCards.map((card) => (
+          <ListRow
+            key={card.id}
+            leading={<IconCircle icon="card" size="sm" />}
+            title={formatCardLabel(card)}
+          />
+        ))}
+      </RowGroup>
+      {freezing.isError ? (
+        <Notice tone="warning" message={getErrorMessage(freezing.error)}>
+          <SupportCallButton showNumber size="sm" />
+        </Notice>
+      ) : null}
+    </ConfirmationSheet>
+  );
+}
