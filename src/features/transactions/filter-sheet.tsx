@@ -58,28 +58,25 @@ interface FilterSheetProps {
   /** The one group to show, or all of them. */
   scope: FilterGroup | 'all';
   filter: TransactionFilter;
-  onApply: (filter: TransactionFilter) => void;
+  onChange: (filter: TransactionFilter) => void;
   onClose: () => void;
 }
 
-/** Edits a copy of `filter`. Mount it to open it. */
-export function FilterSheet({ scope, filter, onApply, onClose }: FilterSheetProps): ReactElement {
+/** Each choice applies at once, so no way of closing the sheet loses one. Mount it to open it. */
+export function FilterSheet({ scope, filter, onChange, onClose }: FilterSheetProps): ReactElement {
   const { t } = useTranslation(['transactions', 'common']);
   const [draft, setDraft] = useState(filter);
   const groups: readonly FilterGroup[] = scope === 'all' ? FILTER_GROUPS : [scope];
 
-  function applyFilter(nextFilter: TransactionFilter): void {
-    onApply(nextFilter);
-    onClose();
-  }
-
-  function applyDraft(): void {
-    // One pressed day is a range of that day.
-    applyFilter({ ...draft, endDate: draft.endDate ?? draft.startDate });
+  function changeFilter(nextFilter: TransactionFilter): void {
+    setDraft(nextFilter);
+    // Until a second day is pressed, the range is the first day alone.
+    onChange({ ...nextFilter, endDate: nextFilter.endDate ?? nextFilter.startDate });
   }
 
   function clearGroups(): void {
-    applyFilter(groups.reduce((result, group) => ({ ...result, ...EMPTY_GROUPS[group] }), filter));
+    onChange(groups.reduce((result, group) => ({ ...result, ...EMPTY_GROUPS[group] }), filter));
+    onClose();
   }
 
   return (
@@ -95,14 +92,14 @@ export function FilterSheet({ scope, filter, onApply, onClose }: FilterSheetProp
             label={t('common:actions.clear')}
             onPress={clearGroups}
           />
-          <Button className="grow-[2]" label={t('common:actions.apply')} onPress={applyDraft} />
+          <Button className="grow-[2]" label={t('common:actions.done')} onPress={onClose} />
         </ButtonRow>
       }
     >
       <View className="gap-1">
         {groups.map((group) => {
           const Group = GROUP_COMPONENTS[group];
-          const content = <Group key={group} filter={draft} onChange={setDraft} />;
+          const content = <Group key={group} filter={draft} onChange={changeFilter} />;
           return scope === 'all' ? (
             <Section key={group} title={t(`filters.${group}`)}>
               {content}

@@ -14,7 +14,15 @@ interface TransactionAmountProps {
 export function TransactionAmount({ transaction, variant }: TransactionAmountProps): ReactElement {
   const { amountCents, status, transactionType } = transaction;
   if (status === 'declined' || status === 'reversed') {
-    return <Money cents={amountCents} variant={variant} tone="muted" strikethrough />;
+    // In a large amount the line would break at the smaller cents.
+    return (
+      <Money
+        cents={amountCents}
+        variant={variant}
+        tone="muted"
+        strikethrough={variant !== 'hero'}
+      />
+    );
   }
   return transactionType === 'refund' ? (
     <Money cents={amountCents} variant={variant} tone="accent" showPlusSign />

@@ -68,7 +68,7 @@ export function TransactionBrowser({
         <FilterSheet
           scope={sheetScope}
           filter={filter}
-          onApply={setFilter}
+          onChange={setFilter}
           onClose={() => setSheetScope(undefined)}
         />
       ) : null}

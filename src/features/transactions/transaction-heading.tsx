@@ -4,12 +4,20 @@ import { View } from 'react-native';
 
 import { joinDetails } from '@/shared/format/text';
 import { useFormatters } from '@/shared/format/use-formatters';
+import { Badge } from '@/shared/ui/badge';
 import { MerchantAvatar } from '@/shared/ui/merchant-avatar';
 import { Skeleton, SkeletonRows } from '@/shared/ui/skeleton';
 import { Text } from '@/shared/ui/text';
 
 import { TransactionAmount } from './transaction-amount';
 import type { Transaction } from './transaction-queries';
+
+const STATUS_BADGES = {
+  pending: { icon: 'time', tone: 'warning' },
+  posted: { icon: 'checkmark-circle', tone: 'accent' },
+  declined: { icon: 'close-circle', tone: 'danger' },
+  reversed: { icon: 'arrow-undo', tone: 'muted' },
+} as const;
 
 interface TransactionHeadingProps {
   transaction: Transaction;
@@ -22,9 +30,9 @@ export function TransactionHeading({
 }: TransactionHeadingProps): ReactElement {
   const { t } = useTranslation('transactions');
   const { formatDateTime } = useFormatters();
-  const { merchant, category, occurredAt } = transaction;
+  const { merchant, category, occurredAt, status } = transaction;
   return (
-    <View className="items-center gap-0.5 pb-2">
+    <View className="items-center gap-0.5 pb-1">
       <MerchantAvatar
         size="lg"
         logoUrl={merchant.logoUrl}
@@ -38,6 +46,14 @@ export function TransactionHeading({
       <Text variant="footnote" className="text-center">
         {joinDetails(formatDateTime(occurredAt), cardLabel)}
       </Text>
+      <View className="pt-2">
+        <Badge label={t(`status.${status}`)} {...STATUS_BADGES[status]} />
+      </View>
+      {status === 'pending' || status === 'reversed' ? (
+        <Text variant="footnote" className="max-w-80 pt-2 text-center">
+          {t(`detail.statusNotes.${status}`)}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -46,7 +62,7 @@ export function TransactionDetailSkeleton(): ReactElement {
   return (
     <>
       <View className="items-center gap-3.5 pb-3">
-        <Skeleton className="h-16 w-16 rounded-full" />
+        <Skeleton className="h-[72px] w-[72px] rounded-full" />
         <Skeleton className="h-4 w-40 rounded-full" />
         <Skeleton className="h-9 w-32 rounded-control" />
         <Skeleton className="h-2.5 w-52 rounded-full" />

@@ -46,10 +46,6 @@ export function TransactionDetailScreen({
                 cardStatus={card?.status}
               />
               <MerchantCard transaction={transaction} />
-              <TransactionFacts transaction={transaction} />
-              {query.isPlaceholderData && query.isPaused ? (
-                <Notice icon="cloud-offline" message={t('detail.partialOffline')} />
-              ) : null}
               <RowGroup>
                 <DisputeRow cardId={cardId} transactionId={transaction.id} />
                 <ListRow
@@ -66,6 +62,10 @@ export function TransactionDetailScreen({
                   <BlockMerchantRow cardId={cardId} merchant={merchant} />
                 )}
               </RowGroup>
+              <TransactionFacts transaction={transaction} />
+              {query.isPlaceholderData && query.isPaused ? (
+                <Notice icon="cloud-offline" message={t('detail.partialOffline')} />
+              ) : null}
             </>
           );
         }}

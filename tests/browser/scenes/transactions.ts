@@ -48,7 +48,7 @@ defineScene('transactions-filtered', async ({ page, preview, server }) => {
   await pressButton(page, 'Filters');
   await pressButton(page, 'Groceries');
   await pressButton(page, 'This month');
-  await pressButton(page, 'Apply');
+  await pressButton(page, 'Done');
   await expect(page.getByText('Total spent')).toBeVisible();
 });
 

@@ -56,14 +56,12 @@ export default {
     call: 'Call {{phoneNumber}}',
     openWebsite: 'Open {{host}}',
     websiteFailed: 'We couldn’t open {{url}}.',
-    status: 'Status',
     category: 'Category',
     type: 'Type',
     originalAmount: 'Original amount',
     descriptor: 'On your statement',
     statusNotes: {
-      pending:
-        'The merchant hasn’t finalized this yet. The amount can still change, with a tip for example.',
+      pending: 'The amount can still change, with a tip for example.',
       reversed: 'The hold was released, and you weren’t charged.',
     },
     merchantHistory: 'Purchases at this merchant',

@@ -6,10 +6,10 @@ export default {
   storingMerchants_one: '{{count}} commerçant conserve votre carte',
   storingMerchants_other: '{{count}} commerçants conservent votre carte',
   summary: { monthlyTotal: '{{amount}} par mois', none: 'Aucun' },
-  frequencies: { weekly: 'Par semaine', monthly: 'Par mois', yearly: 'Par an' },
-  nextDate: 'Prochain le {{date}}',
+  frequencies: { weekly: 'Hebdomadaire', monthly: 'Mensuel', yearly: 'Annuel' },
+  nextDate: 'Le {{date}}',
   dueDate: 'Attendu le {{date}}',
-  lastDate: 'dernier le {{date}}',
+  lastDate: 'dernier\u00A0: {{date}}',
   lastCharge: 'Dernier débit de {{amount}} le {{date}}',
   noCharge: 'Aucun débit',
   cardStored: 'Carte enregistrée',
@@ -52,6 +52,6 @@ export default {
     title: 'Aucun paiement récurrent',
     message:
       'Un abonnement s’affiche ici après trois débits réguliers, tout comme les commerçants qui enregistrent votre carte.',
-    action: 'Voir les transactions',
+    action: 'Voir les opérations',
   },
 };

@@ -1,6 +1,6 @@
 export default {
-  title: 'Transactions',
-  latest: 'Dernières transactions',
+  title: 'Opérations',
+  latest: 'Récentes',
   search: 'Rechercher',
   cards: { title: 'Carte', all: 'Toutes les cartes', choose: 'Carte\u00A0: {{name}}' },
   refund: 'Remboursement',
@@ -39,12 +39,12 @@ export default {
     plusPending: 'Plus {{amount}} en attente',
   },
   empty: {
-    title: 'Aucune transaction',
+    title: 'Aucune opération',
     message: 'Vos achats s’affichent ici dès que vous payez.',
   },
   noMatches: {
     title: 'Aucun résultat',
-    message: 'Aucune transaction ne correspond à ces filtres.',
+    message: 'Aucune opération ne correspond à ces filtres.',
     searchMessage:
       'Rien pour «\u00A0{{search}}\u00A0». Vérifiez l’orthographe ou raccourcissez la recherche.',
     action: 'Tout afficher',
@@ -57,14 +57,12 @@ export default {
     call: 'Appeler le {{phoneNumber}}',
     openWebsite: 'Ouvrir {{host}}',
     websiteFailed: 'Impossible d’ouvrir {{url}}.',
-    status: 'Statut',
     category: 'Catégorie',
     type: 'Type',
     originalAmount: 'Montant d’origine',
     descriptor: 'Sur votre relevé',
     statusNotes: {
-      pending:
-        'Le commerçant n’a pas encore finalisé cet achat. Le montant peut changer, avec un pourboire par exemple.',
+      pending: 'Le montant peut encore changer, avec un pourboire par exemple.',
       reversed: 'Le montant réservé a été libéré, et rien n’a été débité.',
     },
     merchantHistory: 'Achats chez ce commerçant',
