@@ -1,8 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { pressButton, typeText } from '../support/actions';
+import { pressButton } from '../support/actions';
 import { findCardTile, freezeCard } from '../support/cards';
 import { renderApp } from '../support/render-app';
+import { signInThroughScreens } from '../support/sign-in';
 import { connectToServer } from '../support/worker-server';
 
 test('check 1: a frozen card shows the Frozen badge and declines with reason frozen', async () => {
@@ -39,17 +40,13 @@ test('check 2: offline, Card detail disables the switch of a frozen card and sho
 
 test('check 11: a new user who signs in sees Card link and no cards', async () => {
   const server = await connectToServer();
-  const { username, password } = await server.createCardholder();
+  const cardholder = await server.createCardholder();
   await renderApp();
 
-  await typeText('Username', username);
-  await typeText('Password', password);
-  await pressButton('Sign in');
-  await screen.findByText('Check your email');
-  await typeText('Six-digit code', await server.getOneTimeCode(username));
+  await signInThroughScreens(server, cardholder);
   await pressButton('Not now');
 
   expect(await screen.findByRole('heading', { name: 'Link your debit card' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Card number')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /ending in/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /ending in/ })).not.toBeOnTheScreen();
 });

@@ -82,7 +82,7 @@ test('a failed freeze can be retried without a second confirmation', async () =>
   await pressButton('Try again');
 
   expect(await screen.findByText('Frozen')).toBeOnTheScreen();
-  expect(screen.queryByText(FAILURE_TITLE)).toBeNull();
+  expect(screen.queryByText(FAILURE_TITLE)).not.toBeOnTheScreen();
 });
 
 test('a freeze whose response is lost shows as Frozen after the refetch', async () => {
@@ -92,7 +92,7 @@ test('a freeze whose response is lost shows as Frozen after the refetch', async 
   await freezeCard();
 
   expect(await screen.findByText('Frozen')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByText(FAILURE_TITLE)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(FAILURE_TITLE)).not.toBeOnTheScreen());
 });
 
 test('the confirmation cannot be sent after the connection drops', async () => {

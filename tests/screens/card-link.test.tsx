@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
-
-import { CACHE_STORAGE_KEY } from '@/shared/api/query-persistence';
+import { screen } from '@testing-library/react-native';
 
 import { pressButton, typeText } from '../support/actions';
 import { findCardTile, submitCardDetails } from '../support/cards';
 import { renderApp } from '../support/render-app';
+import { waitForStoredCache } from '../support/stored-cache';
 import { connectToServer } from '../support/worker-server';
 
 async function renderFirstLink() {
@@ -98,9 +97,7 @@ test('the card number and CVV reach no device storage, after a failure or a succ
 
   await pressButton('Link card');
   await findCardTile({ last4 });
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem(CACHE_STORAGE_KEY)).toContain(`"last4":"${last4}"`),
-  );
+  await waitForStoredCache(`"last4":"${last4}"`);
 
   // Every write since the launch, including values that a later write replaced.
   const writtenText = jest.mocked(AsyncStorage.multiSet).mock.calls.flat(3).join('\n');

@@ -1,22 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
-
-import { CACHE_STORAGE_KEY } from '@/shared/api/query-persistence';
+import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../support/actions';
 import { findCardTile } from '../support/cards';
 import { renderApp } from '../support/render-app';
+import { waitForStoredCache } from '../support/stored-cache';
 import { connectToServer } from '../support/worker-server';
 
 async function createAccount() {
   const server = await connectToServer();
   return { server, ...(await server.createAccount()) };
-}
-
-function waitForStoredCard({ id }: { id: string }) {
-  return waitFor(async () =>
-    expect(await AsyncStorage.getItem(CACHE_STORAGE_KEY)).toContain(`"id":"${id}"`),
-  );
 }
 
 test('a tile shows posted spend minus refunds, with pending money labelled apart', async () => {
@@ -34,7 +26,7 @@ test('after a restart, Cards renders from the cache before any response arrives'
   const { server, session, card } = await createAccount();
   await server.postPurchase(card, { amountCents: 4200 });
   const { restartApp } = await renderApp({ session });
-  await waitForStoredCard(card);
+  await waitForStoredCache(`"last4":"${card.last4}"`);
   // The harness restores `fetch` after the test.
   globalThis.fetch = () => new Promise(() => undefined);
 
@@ -46,7 +38,7 @@ test('after a restart, Cards renders from the cache before any response arrives'
 test('an offline launch shows the cached cards with their age', async () => {
   const { session, card } = await createAccount();
   const { network, restartApp } = await renderApp({ session });
-  await waitForStoredCard(card);
+  await waitForStoredCache(`"last4":"${card.last4}"`);
   network.goOffline();
 
   await restartApp();
@@ -74,7 +66,7 @@ test('a closed card has no freeze switch and offers to link its replacement', as
   await renderApp({ session });
 
   expect(await findCardTile(card)).toHaveTextContent(/Closed/);
-  expect(screen.queryByRole('switch')).toBeNull();
+  expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
 
   await pressButton('Link its replacement');
   expect(await screen.findByLabelText('Card number')).toBeOnTheScreen();

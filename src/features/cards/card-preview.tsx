@@ -30,7 +30,7 @@ export function CardPreview({ control }: CardPreviewProps): ReactElement {
         <TileArtwork isFrozen={false} />
         <View className="flex-row items-center justify-between">
           <View className="h-7 w-9 rounded-md border border-accent/50 bg-accent/20" />
-          <View className="rotate-90">
+          <View style={{ transform: [{ rotate: '90deg' }] }}>
             <Icon name="wifi" tone="accent" />
           </View>
         </View>

@@ -15,7 +15,7 @@ import type { CardDetails } from '@/shared/format/input-schemas';
 export type Card = Schemas['Card'];
 
 /** The server reports an unconfirmed freeze as overdue on read, with no live event. */
-export const FREEZE_CONFIRMATION_POLL_MS = 10_000;
+const FREEZE_CONFIRMATION_POLL_MS = 10_000;
 
 function isFreezeUnconfirmed({ freezeConfirmation }: Card): boolean {
   return freezeConfirmation === 'pending' || freezeConfirmation === 'overdue';

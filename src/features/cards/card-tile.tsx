@@ -65,7 +65,7 @@ export function CardTile({ card, updatedAt, freezeControl, onPress }: CardTilePr
             {`${NETWORK_NAMES[card.network]} •••• ${card.last4}`}
           </Text>
         </View>
-        <Badge label={status} icon={icon} tone={tone} />
+        <Badge outlined label={status} icon={icon} tone={tone} />
       </View>
       <View className="gap-0.5">
         <Text variant="overline">{spendLabel}</Text>

@@ -6,6 +6,7 @@ import type { CalendarDate } from '@/shared/format/calendar-date';
 import { useFormatters } from '@/shared/format/use-formatters';
 import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
+import { useStackedLayout } from '@/shared/ui/use-stacked-layout';
 
 import type { Card } from './card-queries';
 
@@ -18,7 +19,7 @@ export interface UpcomingCharge {
 }
 
 interface RecurringPolicyProps {
-  card: Card;
+  card: Pick<Card, 'allowsRecurringWhenFrozen'>;
   /** Earliest first. The policy is stated while they load or if they fail to. */
   upcomingCharges: UpcomingCharge[] | undefined;
 }
@@ -30,6 +31,7 @@ export function RecurringPolicy({
 }: RecurringPolicyProps): ReactElement {
   const { t } = useTranslation('cards');
   const { formatDate, formatMoney } = useFormatters();
+  const isStacked = useStackedLayout();
   const declinedCharges = card.allowsRecurringWhenFrozen ? [] : upcomingCharges;
   const unlistedCount = declinedCharges.length - MAX_LISTED_CHARGES;
 
@@ -42,7 +44,7 @@ export function RecurringPolicy({
 
   return (
     <View accessible className="flex-row gap-3 p-4">
-      <Icon name="warning" size={18} tone="warning" />
+      {isStacked ? null : <Icon name="warning" size={18} tone="warning" />}
       <View className="flex-1 gap-2">
         <Text variant="footnote" tone="foreground">
           {getPolicyText()}

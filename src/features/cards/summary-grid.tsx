@@ -5,7 +5,8 @@ import type { IconName } from '@/shared/theme/icon-name';
 import type { Tone } from '@/shared/theme/tokens';
 import { Icon } from '@/shared/ui/icon';
 import { IconCircle } from '@/shared/ui/icon-circle';
-import { PressableSurface } from '@/shared/ui/surface';
+import { ListRow } from '@/shared/ui/list-row';
+import { PressableSurface, RowGroup } from '@/shared/ui/surface';
 import { Text } from '@/shared/ui/text';
 import { useStackedLayout } from '@/shared/ui/use-stacked-layout';
 
@@ -19,17 +20,33 @@ export interface SummaryEntry {
   onPress: () => void;
 }
 
-/** Entries to a card's settings in two columns, or one at large font scales. */
+/** Entries to a card's settings in two columns, or as rows at large font scales. */
 export function SummaryGrid({ entries }: { entries: SummaryEntry[] }): ReactElement {
   const isStacked = useStackedLayout();
+  if (isStacked) {
+    return (
+      <RowGroup>
+        {entries.map(({ title, summary, description, onPress }) => (
+          <ListRow
+            key={title}
+            title={title}
+            subtitle={summary?.text ?? description}
+            subtitleTone={summary?.tone}
+            onPress={onPress}
+          />
+        ))}
+      </RowGroup>
+    );
+  }
+
   return (
-    <View className={`gap-3 ${isStacked ? '' : 'flex-row flex-wrap'}`}>
+    <View className="flex-row flex-wrap gap-3">
       {entries.map(({ icon, title, summary, description, onPress }) => (
         <PressableSurface
           key={title}
           accessibilityLabel={`${title}, ${summary?.text ?? description}`}
           onPress={onPress}
-          className={`p-4 ${isStacked ? '' : 'grow basis-2/5'}`}
+          className="grow basis-2/5 p-4"
         >
           <View className="mb-2.5 flex-row items-center justify-between">
             <IconCircle icon={icon} size="sm" />

@@ -35,8 +35,8 @@ const SNOWFLAKE_ARM_ANGLES = [0, 60, 120, 180, 240, 300];
 const styles = StyleSheet.create({
   artwork: {
     position: 'absolute',
-    top: -118,
-    right: -130,
+    top: -122,
+    right: -136,
     width: ARTWORK_SIZE,
     height: ARTWORK_SIZE,
   },
@@ -64,7 +64,7 @@ function Snowflake(): ReactElement {
   return (
     <Svg viewBox={VIEW_BOX} width={ARTWORK_SIZE} height={ARTWORK_SIZE}>
       <G
-        opacity={0.16}
+        opacity={0.15}
         fill="none"
         stroke={colors.frozen}
         strokeWidth={3.5}
@@ -86,7 +86,7 @@ export function TileArtwork({ isFrozen }: { isFrozen: boolean }): ReactElement {
   }));
   const snowflakeStyle = useAnimatedStyle(() => ({
     transform: [
-      { scale: withTiming(isFrozen ? 1 : 0.5, { duration: durations.slow }) },
+      { scale: withTiming(isFrozen ? 0.8 : 0.4, { duration: durations.slow }) },
       { rotate: withTiming(isFrozen ? '12deg' : '-18deg', { duration: durations.slow }) },
     ],
   }));

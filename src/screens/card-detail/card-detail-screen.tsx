@@ -35,7 +35,7 @@ export function CardDetailScreen({
       action={
         query.data ? (
           <IconButton
-            icon="pencil"
+            icon="create-outline"
             accessibilityLabel={t('nickname.title')}
             disabled={!isOnline}
             onPress={() => setIsRenaming(true)}

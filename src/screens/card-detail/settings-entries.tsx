@@ -3,16 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SummaryGrid } from '@/features/cards/summary-grid';
+import { useControlsSummary } from '@/features/controls/use-controls-summary';
+import { useLimitsSummary } from '@/features/limits/use-limits-summary';
 import { useRecurringSummary } from '@/features/recurring/use-recurring-summary';
+import { useTravelSummary } from '@/features/travel/use-travel-summary';
 
 export function SettingsEntries({ cardId }: { cardId: string }): ReactElement {
   const { t } = useTranslation('cards');
   const navigation = useNavigation();
   const entries = [
-    { name: 'controls', icon: 'options', route: 'Controls', summary: undefined },
-    { name: 'limits', icon: 'speedometer', route: 'Limits', summary: undefined },
+    { name: 'controls', icon: 'options', route: 'Controls', summary: useControlsSummary(cardId) },
+    { name: 'limits', icon: 'speedometer', route: 'Limits', summary: useLimitsSummary(cardId) },
     { name: 'recurring', icon: 'repeat', route: 'Recurring', summary: useRecurringSummary(cardId) },
-    { name: 'travel', icon: 'airplane', route: 'TravelNotices', summary: undefined },
+    { name: 'travel', icon: 'airplane', route: 'TravelNotices', summary: useTravelSummary(cardId) },
   ] as const;
 
   return (

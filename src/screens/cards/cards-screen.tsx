@@ -2,6 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AlertsButton } from '@/features/alerts/alerts-button';
+import { PinnedAlert } from '@/features/alerts/pinned-alert';
+import { PushOffer } from '@/features/alerts/push-notice';
 import { useCards } from '@/features/cards/card-queries';
 import { CardTileSkeleton } from '@/features/cards/card-tile';
 import { ClosedCardNotice } from '@/features/cards/closed-card-notice';
@@ -33,6 +36,7 @@ export function CardsScreen({ navigation }: TabScreenProps<'Cards'>): ReactEleme
             accessibilityLabel={t('link.title')}
             onPress={() => navigation.navigate('CardLink')}
           />
+          <AlertsButton />
         </>
       }
       updatedAt={query.dataUpdatedAt}
@@ -50,6 +54,7 @@ export function CardsScreen({ navigation }: TabScreenProps<'Cards'>): ReactEleme
       >
         {(cards) => (
           <>
+            <PinnedAlert />
             {cards.map((card) => (
               <CardListItem
                 key={card.id}
@@ -59,6 +64,7 @@ export function CardsScreen({ navigation }: TabScreenProps<'Cards'>): ReactEleme
               />
             ))}
             {cards.every(({ status }) => status === 'closed') ? <ClosedCardNotice /> : null}
+            <PushOffer />
             <LatestTransactions />
           </>
         )}

@@ -64,6 +64,8 @@ export const spacing = { gutter: 20, gap: 12, touchTarget: 44 } as const;
 
 export const radii = { control: 16, card: 20, tile: 24 } as const;
 
+export const toastShadow = '0 6px 24px rgba(0, 0, 0, 0.28)';
+
 export const fontFamilies = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',

@@ -36,7 +36,7 @@ export function IconButton({
       accessibilityLabel={accessibilityLabel}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${plain ? '' : 'bg-input'} ${disabled ? 'opacity-40' : ''}`}
+      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${plain ? '' : 'bg-foreground/[0.07]'} ${disabled ? 'opacity-40' : ''}`}
     >
       <Icon name={icon} size={21} tone={tone} />
       {badgeCount > 0 ? (

@@ -25,13 +25,13 @@ interface SegmentedControlProps<Value extends string> {
   disabled?: boolean;
 }
 
-function Indicator({ x, y, width, height }: LayoutRectangle): ReactElement {
+function Indicator({ x, width, height }: LayoutRectangle): ReactElement {
   const { colors } = useTheme();
   const animatedStyle = useAnimatedStyle(() => {
     const timing = { duration: durations.fast };
     return {
       left: withTiming(x + INDICATOR_INSET, timing),
-      top: withTiming(y + INDICATOR_INSET, timing),
+      top: INDICATOR_INSET,
       width: withTiming(width - 2 * INDICATOR_INSET, timing),
       height: height - 2 * INDICATOR_INSET,
     };
@@ -66,7 +66,7 @@ function SegmentList<Value extends string>({
       accessibilityLabel={accessibilityLabel}
       className={`rounded-control bg-input ${isStacked ? '' : 'flex-row flex-wrap'} ${disabled ? 'opacity-50' : ''}`}
     >
-      {selectedFrame ? <Indicator {...selectedFrame} /> : null}
+      {selectedFrame && !isStacked ? <Indicator {...selectedFrame} /> : null}
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (
@@ -86,6 +86,9 @@ function SegmentList<Value extends string>({
             }}
             className="min-h-[46px] max-w-full grow items-center justify-center px-3 py-2 active:opacity-60"
           >
+            {isSelected && isStacked ? (
+              <View className="absolute inset-1 rounded-xl bg-selected" />
+            ) : null}
             <Text
               variant="label"
               tone={isSelected ? 'foreground' : 'muted'}

@@ -4,8 +4,10 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import {
   useCallback,
+  useContext,
   useEffect,
   useLayoutEffect,
   useRef,
@@ -15,7 +17,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '@/shared/theme/tokens';
@@ -87,6 +89,17 @@ function PresentedSheet({
     return () => subscription.remove();
   }, [requestClose]);
 
+  // A sheet is above the navigator, so it would cover a screen that a notification opens.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', requestClose), [navigation, requestClose]);
+
+  const titleRef = useRef<View>(null);
+  function focusTitle(fromIndex: number): void {
+    if (fromIndex === -1 && titleRef.current && Platform.OS !== 'web') {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  }
+
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop
@@ -114,9 +127,9 @@ function PresentedSheet({
       >
         <View className="flex-row items-center gap-3">
           {isStacked ? null : leading}
-          <Text variant="heading" role="heading" className="flex-1">
-            {title}
-          </Text>
+          <View ref={titleRef} accessible role="heading" className="flex-1">
+            <Text variant="heading">{title}</Text>
+          </View>
           <IconButton icon="close" accessibilityLabel={t('actions.close')} onPress={requestClose} />
         </View>
         {children}
@@ -139,6 +152,7 @@ function PresentedSheet({
       backdropComponent={renderBackdrop}
       backgroundStyle={{ backgroundColor: colors.card, borderRadius: radii.tile }}
       handleIndicatorStyle={{ backgroundColor: colors.track, width: 36 }}
+      onAnimate={focusTitle}
       onDismiss={requestClose}
     >
       {fullHeight ? (

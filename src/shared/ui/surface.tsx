@@ -86,7 +86,7 @@ interface RowGroupItemProps extends PropsWithChildren {
 export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps): ReactElement {
   return (
     <View
-      className={`overflow-hidden border-x border-b border-border bg-card ${isFirst ? 'rounded-t-card border-t' : ''} ${isLast ? 'rounded-b-card' : ''}`}
+      className={`overflow-hidden border-x border-t border-border bg-card ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card border-b' : ''}`}
     >
       {children}
     </View>

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { toastShadow } from '@/shared/theme/tokens';
+
 import { Button } from './button';
 import { playHaptic } from './haptics';
 import { Icon } from './icon';
+import { IconButton } from './icon-button';
 import { Text } from './text';
 
 const TOAST_STYLES = {
@@ -40,19 +44,23 @@ export function showToast(options: ToastOptions): void {
 }
 
 function ToastContent({ isVisible, hide, props }: ToastConfigParams<ToastOptions>): ReactElement {
+  const { t } = useTranslation();
   const { type, message, action } = props;
   const { icon, tone } = TOAST_STYLES[type];
   return (
     // The library keeps a dismissed toast mounted off screen.
     <View aria-hidden={!isVisible} className="w-full px-5">
-      <View className="min-h-14 flex-row items-center gap-3 rounded-card border border-track/50 bg-selected py-1.5 pl-4 pr-1.5">
+      <View
+        className="min-h-14 flex-row items-center gap-3 rounded-card border border-track/50 bg-selected py-1.5 pl-4 pr-1.5"
+        style={{ boxShadow: toastShadow }}
+      >
         <Icon name={icon} size={22} tone={tone} />
         <Text
           role="alert"
           variant="label"
           weight="medium"
           maxFontSizeMultiplier={1.5}
-          className="flex-1 py-1.5 pr-2"
+          className="flex-1 py-1.5"
         >
           {message}
         </Text>
@@ -67,7 +75,15 @@ function ToastContent({ isVisible, hide, props }: ToastConfigParams<ToastOptions
               action.onPress();
             }}
           />
-        ) : null}
+        ) : (
+          <IconButton
+            plain
+            icon="close"
+            tone="muted"
+            accessibilityLabel={t('actions.dismiss')}
+            onPress={() => hide()}
+          />
+        )}
       </View>
     </View>
   );

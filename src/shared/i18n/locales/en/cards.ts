@@ -14,10 +14,10 @@ export default {
     frozenDescription: 'New purchases are declined',
     confirmTitle: 'Freeze {{name}}?',
     confirmMessage:
-      'New purchases and ATM withdrawals on the card ending in {{last4}} will be declined. You can unfreeze it at any time.',
+      'Purchases and withdrawals on the card ending in {{last4}} will be declined until you unfreeze it.',
     confirm: 'Freeze card',
     recurringDeclined: 'Recurring charges are declined too.',
-    recurringDeclinedNext: 'Recurring charges are declined too. Coming up:',
+    recurringDeclinedNext: 'Recurring charges are declined too:',
     recurringAllowed: 'Recurring charges, like subscriptions, still go through.',
     chargeDue: '{{amount}} on {{date}}',
     moreCharges_one: 'and {{count}} more',

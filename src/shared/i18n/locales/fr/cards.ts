@@ -2,7 +2,7 @@ export default {
   status: { active: 'Active', frozen: 'Gelée', closed: 'Clôturée' },
   tile: {
     spentIn: 'Dépensé en {{month}}',
-    pending: '+ {{amount}} en attente',
+    pending: '+ {{amount}} en attente',
     nothingPending: 'Rien en attente',
   },
   freeze: {
@@ -14,10 +14,10 @@ export default {
     frozenDescription: 'Les nouveaux achats sont refusés',
     confirmTitle: 'Geler « {{name}} » ?',
     confirmMessage:
-      'Les nouveaux achats et retraits de la carte se terminant par {{last4}} seront refusés. Vous pouvez la dégeler à tout moment.',
+      'Les achats et retraits de la carte se terminant par {{last4}} seront refusés jusqu’à son dégel.',
     confirm: 'Geler la carte',
     recurringDeclined: 'Les paiements récurrents sont aussi refusés.',
-    recurringDeclinedNext: 'Les paiements récurrents sont aussi refusés. À venir :',
+    recurringDeclinedNext: 'Les paiements récurrents sont aussi refusés :',
     recurringAllowed: 'Les paiements récurrents, comme les abonnements, restent acceptés.',
     chargeDue: '{{amount}} le {{date}}',
     moreCharges_one: 'et {{count}} autre',
