@@ -22,7 +22,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
     )
     with op.batch_alter_table("jobs", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_jobs_run_at"), ["run_at"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_jobs_name_run_at"),
+            ["name", "run_at"],
+            unique=False,
+            sqlite_where=sa.text("failed_at IS NULL"),
+            postgresql_where=sa.text("failed_at IS NULL"),
+        )
 
     op.create_table(
         "merchant_logos",
