@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withXcodeProject } from 'expo/config-plugins';
 import { z } from 'zod';
 
 const ACCENT_COLOR = '#046B52';
@@ -187,6 +188,18 @@ export function createAppConfig(environment: Environment): ExpoConfig {
   };
 }
 
+/** With a source map, Hermes leaves its debug tables out of the bundle. Android does by default. */
+function withIosSourceMap(config: ExpoConfig): ExpoConfig {
+  return withXcodeProject(config, (project) => {
+    project.modResults.addBuildProperty(
+      'SOURCEMAP_FILE',
+      '"$(SRCROOT)/main.jsbundle.map"',
+      'Release',
+    );
+    return project;
+  });
+}
+
 export default function getAppConfig(): ExpoConfig {
-  return createAppConfig(process.env);
+  return withIosSourceMap(createAppConfig(process.env));
 }

@@ -24,6 +24,7 @@ function exportBundles() {
   const flags = [
     ...PLATFORMS.map((platform) => `--platform=${platform}`),
     `--output-dir=${OUTPUT_DIRECTORY}`,
+    // As in a release build, this moves the debug tables from the bytecode to the source map.
     '--source-maps',
     ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
   ];

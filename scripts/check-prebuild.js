@@ -86,6 +86,10 @@ describe('a build with default settings', () => {
     assert.match(readFile(MANIFEST), /android:allowBackup="false"/);
   });
 
+  it('writes a source map in an iOS release, which keeps the bundle small', () => {
+    assert.match(readFile('ios/Alder.xcodeproj/project.pbxproj'), /SOURCEMAP_FILE = /);
+  });
+
   it('opens alder:// links', () => {
     assert.match(readFile(INFO_PLIST), /CFBundleURLSchemes<\/key>\s*<array>\s*<string>alder</);
     assert.match(readFile(MANIFEST), /android:scheme="alder"/);

@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand';
+
 import type { SecureStorage } from '@/shared/platform/adapters';
 import type { PermissionState } from '@/shared/platform/permission';
 import type {
@@ -8,7 +10,6 @@ import type {
   PushToken,
   Unsubscribe,
 } from '@/shared/platform/push';
-import { createStore, type StoreApi } from 'zustand';
 
 import type { PresetOutcome, SystemDialogs } from './system-dialogs';
 

@@ -1,5 +1,6 @@
-import type { SecureStorage } from '@/shared/platform/adapters';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { SecureStorage } from '@/shared/platform/adapters';
 
 const SESSION_TOKEN_KEY = 'fakeKeychain.sessionToken';
 

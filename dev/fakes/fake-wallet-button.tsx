@@ -1,6 +1,7 @@
-import type { WalletButtonProps } from '@/shared/platform/wallet';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Pressable, StyleSheet, Text } from 'react-native';
+
+import type { WalletButtonProps } from '@/shared/platform/wallet';
 
 /** Has the size and colors of the vendors' buttons, without their artwork. */
 export function FakeWalletButton({ accessibilityLabel, onPress }: WalletButtonProps) {

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import type {
   ProvisioningResult,
   WalletIssuer,
@@ -5,7 +7,6 @@ import type {
   WalletStatus,
   WalletVendor,
 } from '@/shared/platform/wallet';
-import { Platform } from 'react-native';
 
 import { FakeWalletButton } from './fake-wallet-button';
 import type { PresetOutcome, SystemDialogs } from './system-dialogs';
@@ -70,7 +71,11 @@ export function createFakeWallet(dialogs: SystemDialogs, isInteractive: boolean)
       vendor: fake.vendor,
       Button: FakeWalletButton,
       isSupported: async () => fake.isSupported,
-      getStatus: async (cardId) => fake.statuses.get(cardId) ?? 'notAdded',
+      async getStatus(cardId) {
+        // The native adapter needs these details too: it finds the card by its last four digits.
+        await issuer.getCardDetails(cardId);
+        return fake.statuses.get(cardId) ?? 'notAdded';
+      },
       provisionCard: (cardId) => provisionCard(issuer, cardId),
     }),
   };

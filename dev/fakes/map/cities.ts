@@ -15,6 +15,8 @@ export const CITIES: readonly (readonly [string, number, number])[] = [
   ['Mexico City', 19.43, -99.13],
   ['London', 51.51, -0.13],
   ['Paris', 48.86, 2.35],
+  ['Lisbon', 38.72, -9.14],
+  ['Porto', 41.15, -8.61],
   ['Tokyo', 35.68, 139.69],
   ['Honolulu', 21.31, -157.86],
   ['Las Vegas', 36.17, -115.14],

@@ -1,11 +1,12 @@
+import { geoMercator, type GeoProjection } from 'd3-geo';
+import { type ReactElement, useMemo, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
 import { layOutClusters } from '@/shared/platform/cluster-layout';
 import type { Coordinate } from '@/shared/platform/location';
 import type { ClusterMapProps, PinMapProps } from '@/shared/platform/map';
 import { ClusterMarker, PinMarker } from '@/shared/platform/map-markers';
 import { spacing } from '@/shared/theme/tokens';
-import { geoMercator, type GeoProjection } from 'd3-geo';
-import { type ReactElement, useMemo, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
 
 import { BaseMap, projectCoordinate } from './base-map';
 

@@ -61,7 +61,7 @@ export function WalletIllustration(props: WalletIllustrationProps): ReactElement
               •••• {card.last4}
             </Text>
           </View>
-          <View className="rotate-90 self-start">
+          <View className="self-start" style={{ transform: [{ rotate: '90deg' }] }}>
             <Icon name="wifi" size={22} tone="muted" />
           </View>
         </GradientTile>

@@ -26,18 +26,18 @@ const TIP_ICONS = {
 } as const;
 
 const APPEARANCES: Record<WalletState, { icon?: IconName; tone: Tone; hasTips?: boolean }> = {
-  ready: { icon: 'add', tone: 'accent', hasTips: true },
+  ready: { icon: 'add-circle', tone: 'accent', hasTips: true },
   inProgress: { tone: 'accent' },
-  added: { icon: 'checkmark', tone: 'accent', hasTips: true },
-  inWallet: { icon: 'checkmark', tone: 'accent', hasTips: true },
+  added: { icon: 'checkmark-circle', tone: 'accent', hasTips: true },
+  inWallet: { icon: 'checkmark-circle', tone: 'accent', hasTips: true },
   pending: { icon: 'time', tone: 'muted' },
   needsActivation: { icon: 'key', tone: 'warning' },
-  suspended: { icon: 'pause', tone: 'danger' },
-  cancelled: { icon: 'add', tone: 'muted', hasTips: true },
-  failed: { icon: 'alert', tone: 'danger' },
+  suspended: { icon: 'pause-circle', tone: 'danger' },
+  cancelled: { icon: 'add-circle', tone: 'muted', hasTips: true },
+  failed: { icon: 'alert-circle', tone: 'danger' },
   frozen: { icon: 'snow', tone: 'frozen' },
   frozenInWallet: { icon: 'snow', tone: 'frozen' },
-  closed: { icon: 'close', tone: 'muted' },
+  closed: { icon: 'close-circle', tone: 'muted' },
   offline: { icon: 'cloud-offline', tone: 'muted' },
 };
 
@@ -64,7 +64,7 @@ export function WalletSummary(props: WalletSummaryProps): ReactElement {
 
   return (
     <>
-      <View className={`gap-2 pb-2 ${hasTips ? '' : 'grow justify-center'}`}>
+      <View className="grow justify-center gap-2 pb-2">
         <WalletIllustration
           card={card}
           isInserted={walletStatus !== 'notAdded' || state === 'added'}

@@ -75,7 +75,7 @@ export default {
   tips: {
     pay: { title: 'Tap to pay', message: 'Hold your phone near the reader.' },
     privacy: { title: 'Your number stays private', message: 'Sellers never see your card number.' },
-    controls: { title: 'Your controls still apply', message: 'So do your limits and a freeze.' },
+    controls: { title: 'Your controls still apply', message: 'Limits and freezing work here too.' },
   },
   codeMessage:
     'A wallet can pay with your card, so we first sent you a code. It works for 5 minutes.',

@@ -16,7 +16,7 @@ export default {
   states: {
     ready: {
       title: 'Payez avec votre téléphone',
-      message: 'Ajoutez cette carte à {{wallet}} et laissez le plastique à la maison.',
+      message: 'Avec {{wallet}}, votre carte peut rester à la maison.',
     },
     inProgress: {
       title: 'Ajout de votre carte…',
