@@ -5,18 +5,26 @@ from contextlib import ExitStack, asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from starlette.types import ASGIApp
 
 from alder.api.error_responses import ErrorResponse, add_error_handlers
 from alder.api.hashing_limits import HashingSemaphores
 from alder.api.live_subscriptions import LiveSubscriptions
 from alder.api.processor_threads import create_processor_limiter
 from alder.api.request_limits import RequestLimitMiddleware
+from alder.api.request_log import RequestLogMiddleware
 from alder.api.routers import ROUTERS
 from alder.context import ServerContext
 from alder.core.live_events import LiveEvent
 from alder.jobs.runner import JobRunner
 from alder.jobs.service import JobReference
 from alder.scheduler import create_scheduler
+
+
+class _LoggedFastAPI(FastAPI):
+    def build_middleware_stack(self) -> ASGIApp:
+        # `add_middleware` would put it inside the handler that sends the response to a crash.
+        return RequestLogMiddleware(super().build_middleware_stack())
 
 
 @asynccontextmanager
@@ -37,7 +45,7 @@ async def _run_background_services(app: FastAPI) -> AsyncIterator[None]:
 
 def create_api() -> FastAPI:
     """Create the routes alone, which is all that the OpenAPI document needs."""
-    app = FastAPI(
+    app = _LoggedFastAPI(
         title="Alder",
         version=version("alder-server"),
         lifespan=_run_background_services,

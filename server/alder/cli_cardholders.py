@@ -12,16 +12,33 @@ from sqlalchemy.orm import Session
 from alder.audit.models import AuditAction
 from alder.audit.service import record_audit_event
 from alder.auth.access import disable_user, unlock_user
+from alder.auth.challenges import delete_user_challenges
+from alder.cards.service import mirror_user_settings
 from alder.core.errors import AlderError
-from alder.core.settings import DatabaseSettings, ProductionHashingSettings
-from alder.startup import exit_on_invalid_settings, open_migrated_database
+from alder.core.live_events import LiveEvent, emit_live_event
+from alder.core.settings import ProductionHashingSettings
+from alder.startup import (
+    create_event_bus,
+    exit_on_invalid_settings,
+    load_broker_settings,
+    open_configured_database,
+)
 from alder.users.models import DEFAULT_HOME_STATES, Language, User
 from alder.users.passwords import check_new_password, hash_password
-from alder.users.service import create_user, find_user, lock_user, normalize_username
+from alder.users.service import (
+    create_user,
+    find_user,
+    lock_user,
+    normalize_email,
+    normalize_home_states,
+    normalize_username,
+)
 
 _HOME_STATES = ",".join(DEFAULT_HOME_STATES)
 
-cli = typer.Typer(help="Create, unlock, disable and enable cardholders.", no_args_is_help=True)
+cli = typer.Typer(
+    help="Create, update, unlock, disable and enable cardholders.", no_args_is_help=True
+)
 
 
 @contextmanager
@@ -34,9 +51,20 @@ def _exit_on_error() -> Iterator[None]:
 
 @contextmanager
 def _open_transaction() -> Iterator[Session]:
-    database = open_migrated_database(DatabaseSettings().database_url)
-    with _exit_on_error(), closing(database), database.write() as session:
-        yield session
+    """Open a write transaction whose live events reach the servers, if a broker is configured."""
+    event_bus = create_event_bus(load_broker_settings())
+    database = open_configured_database()
+    database.add_commit_listener(LiveEvent, event_bus.publish_event)
+    event_bus.start()
+    try:
+        with _exit_on_error(), closing(database), database.write() as session:
+            yield session
+    finally:
+        event_bus.stop()
+
+
+def _split_states(home_states: str) -> list[str]:
+    return [state for state in home_states.split(",") if state.strip()]
 
 
 def _lock_and_audit_user(session: Session, *, username: str, action: AuditAction) -> User:
@@ -83,11 +111,33 @@ def create_cardholder(
             display_name=display_name,
             email=email,
             password_hash=password_hash,
-            home_states=[state for state in home_states.split(",") if state.strip()],
+            home_states=_split_states(home_states),
             language=language,
             now=datetime.now(UTC),
         )
     typer.echo(f"Created {user.username} with home states {', '.join(user.home_states)}.")
+
+
+@cli.command("update")
+def update_cardholder(
+    username: str,
+    email: Annotated[str | None, typer.Option(help="Receives one-time codes.")] = None,
+    home_states: Annotated[str | None, typer.Option(help="US states, separated by commas.")] = None,
+) -> None:
+    """Change the mail address or the home states. Codes sent to the old address stop working."""
+    if email is None and home_states is None:
+        raise SystemExit("Pass --email, --home-states or both.")
+    with _open_transaction() as session:
+        if email is not None:
+            user = _lock_and_audit_user(session, username=username, action="emailChanged")
+            user.email = normalize_email(email)
+            delete_user_challenges(session, user_id=user.id)
+        if home_states is not None:
+            user = _lock_and_audit_user(session, username=username, action="homeStatesChanged")
+            user.home_states = normalize_home_states(_split_states(home_states))
+            mirror_user_settings(session, user_id=user.id)
+        emit_live_event(session, user_id=user.id, topic="profile")
+    typer.echo(f"Updated {user.username}: {user.email}, {', '.join(user.home_states)}.")
 
 
 @cli.command("unlock")

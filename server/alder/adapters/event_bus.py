@@ -9,8 +9,11 @@ LiveEventListener = Callable[[LiveEvent], None]
 
 
 class EventBus(Protocol):
-    def start(self, listener: LiveEventListener) -> None:
-        """Call `listener`, from any thread, with each event that any process publishes."""
+    def start(self, listener: LiveEventListener | None = None) -> None:
+        """Call `listener`, from any thread, with each event that any process publishes.
+
+        A process that only publishes passes none.
+        """
 
     def publish_event(self, event: LiveEvent) -> None:
         """Publish without blocking. Delivery is best effort."""
@@ -24,7 +27,7 @@ class InMemoryEventBus:
     def __init__(self) -> None:
         self._listener: LiveEventListener | None = None
 
-    def start(self, listener: LiveEventListener) -> None:
+    def start(self, listener: LiveEventListener | None = None) -> None:
         self._listener = listener
 
     def publish_event(self, event: LiveEvent) -> None:

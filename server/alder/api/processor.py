@@ -13,6 +13,7 @@ from alder.authorization.linked_card import lock_linked_card
 from alder.authorization.service import authorize_purchase
 from alder.authorization.transaction_events import apply_transaction_event
 from alder.context import ServerContext
+from alder.core.metrics import record_decision
 from alder.core.schemas import CamelModel
 from alder.rules.types import DeclineReason
 from alder.transactions.messages import AuthorizationRequest, TransactionEvent
@@ -38,6 +39,7 @@ async def answer_authorization(
     """Approve or decline a purchase. The answer is durable before it is sent."""
     context: ServerContext = request.app.state.context
     decline_reason = await run_processor_task(request, partial(_commit_decision, context, body))
+    record_decision(decline_reason)
     return AuthorizationResponse(approved=decline_reason is None, decline_reason=decline_reason)
 
 

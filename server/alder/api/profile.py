@@ -5,7 +5,7 @@ from alder.api.account_fields import TimeZoneName
 from alder.api.dependencies import Context, CurrentCaller
 from alder.audit.details import AuditDetails
 from alder.audit.service import record_audit_event
-from alder.cards.service import list_card_ids, lock_card, mirror_card_settings
+from alder.cards.service import mirror_user_settings
 from alder.core.live_events import LiveTopic, emit_live_event
 from alder.core.schemas import CamelModel, RequestModel
 from alder.users.models import Language, User
@@ -52,10 +52,7 @@ def _build_profile(user: User) -> Profile:
 def set_time_zone(session: Session, user: User, *, time_zone: str) -> None:
     """Change a locked user's time zone, which the processor holds for each open card."""
     user.time_zone = time_zone
-    for card_id in sorted(list_card_ids(session, user_id=user.id)):
-        card = lock_card(session, user_id=user.id, card_id=card_id)
-        if card.status != "closed":
-            mirror_card_settings(session, card)
+    mirror_user_settings(session, user_id=user.id)
     for topic in _TIME_ZONE_TOPICS:
         emit_live_event(session, user_id=user.id, topic=topic)
 

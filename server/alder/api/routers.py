@@ -11,6 +11,7 @@ from alder.api import (
     live,
     logos,
     merchant_blocks,
+    metrics,
     overrides,
     password_reset,
     passwords,
@@ -53,4 +54,5 @@ ROUTERS = [
     alert_delivery.router,
     live.router,
     logos.router,
+    metrics.router,
 ]

@@ -16,6 +16,8 @@ AuditAction = Literal[
     "userUnlocked",
     "userDisabled",
     "userEnabled",
+    "emailChanged",
+    "homeStatesChanged",
     "timeZoneChanged",
     "alertPreferencesChanged",
     "cardLinked",

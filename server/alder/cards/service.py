@@ -84,3 +84,11 @@ def mirror_card_settings(session: Session, card: Card) -> None:
     """Raise the settings version of a locked card and have the processor receive it."""
     card.settings_version += 1
     enqueue_job(session, name="sync_card_settings", payload={"card_id": card.id})
+
+
+def mirror_user_settings(session: Session, *, user_id: str) -> None:
+    """Mirror each open card of a locked user whose time zone or home states changed."""
+    for card_id in sorted(list_card_ids(session, user_id=user_id)):
+        card = lock_card(session, user_id=user_id, card_id=card_id)
+        if card.status != "closed":
+            mirror_card_settings(session, card)

@@ -1,8 +1,9 @@
 """Settings of the server itself. Each adapter declares its own beside its code."""
 
 import base64
+import re
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -10,6 +11,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 MIN_SESSION_SECRET_LENGTH = 32
 MIN_WEBHOOK_KEY_BYTES = 24
 MIN_DISTINCT_SECRET_BYTES = 12
+MIN_METRICS_TOKEN_LENGTH = 16
+BROKER_TIMEOUT_SECONDS = 5
 
 
 def decode_webhook_keys(secrets: str) -> list[bytes]:
@@ -34,11 +37,40 @@ class EnvironmentSettings(BaseSettings):
 class DatabaseSettings(EnvironmentSettings):
     database_url: str = "sqlite:///alder.db"
 
+    @field_validator("database_url")
+    @classmethod
+    def _select_postgres_driver(cls, url: str) -> str:
+        """Accept the URLs that hosting providers print, which name no driver."""
+        return re.sub(r"^postgres(ql)?://", "postgresql+psycopg://", url.strip())
 
-class Settings(DatabaseSettings):
+
+class BrokerSettings(EnvironmentSettings):
+    broker_url: str | None = None
+    broker_prefix: Annotated[str, Field(pattern=r"^[\w.-]+$")] = "alder"
+    """Starts every key and channel, so that several installations can share one Redis."""
+
+    @field_validator("broker_url")
+    @classmethod
+    def _check_broker_scheme(cls, url: str | None) -> str | None:
+        if url is not None and not url.strip().startswith(("redis://", "rediss://")):
+            raise ValueError("must start with redis:// or rediss://")
+        return url and url.strip()
+
+
+class LoggingSettings(EnvironmentSettings):
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
+    """DEBUG is not offered: at that level, libraries log request headers."""
+
+    @field_validator("log_level", mode="before")
+    @classmethod
+    def _normalize_level(cls, level: str) -> str:
+        return level.strip().upper()
+
+
+class Settings(DatabaseSettings, BrokerSettings):
     session_secret: SecretStr
     processor_webhook_secret: SecretStr
-    broker_url: str | None = None
+    metrics_token: Annotated[SecretStr, Field(min_length=MIN_METRICS_TOKEN_LENGTH)] | None = None
     frozen_card_allows_recurring: bool = False
     logo_directory: Path = Path("logos")
     bcrypt_rounds: Annotated[int, Field(ge=4, le=20)] = 12

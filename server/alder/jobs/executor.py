@@ -80,7 +80,9 @@ class JobExecutor:
 
     def _record_failure(self, job_id: str, name: str, attempt_count: int, error: Exception) -> None:
         now = datetime.now(UTC)
-        is_last_attempt = attempt_count >= self._handlers[name].max_attempt_count
+        # During an upgrade, a worker may receive a name that only newer workers know.
+        handler = self._handlers.get(name)
+        is_last_attempt = handler is not None and attempt_count >= handler.max_attempt_count
         values: dict[str, Any] = {
             "is_running": False,
             "run_at": now + get_retry_delay(attempt_count, error),

@@ -1,5 +1,6 @@
 """Decides where a job runs. The job table, not the runner, is the record of what is owed."""
 
+from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 from typing import Protocol, get_args
 
@@ -19,6 +20,9 @@ class JobRunner(Protocol):
 
     def dispatch_job(self, job: JobReference) -> None:
         """Have `job` run soon. Must not block; the sweep repeats a dispatch that was lost."""
+
+    def redispatch_jobs(self, queue: JobQueue, jobs: Sequence[JobReference]) -> None:
+        """Dispatch the sweep's `jobs` without piling up duplicates. Must not block."""
 
     def stop(self) -> None: ...
 
@@ -43,6 +47,10 @@ class InProcessJobRunner:
         if job.id not in self._dispatched_job_ids:
             self._dispatched_job_ids.add(job.id)
             self._pools[self._executor.get_queue(job.name)].submit(self._run_job, job.id)
+
+    def redispatch_jobs(self, queue: JobQueue, jobs: Sequence[JobReference]) -> None:
+        for job in jobs:
+            self.dispatch_job(job)
 
     def stop(self) -> None:
         """Finish the running jobs. Waiting jobs stay in the table for the next start."""

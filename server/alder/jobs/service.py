@@ -1,10 +1,11 @@
 """The job table. Scheduling uses real time, whatever clock the card rules follow."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from typing import Any
 
-from sqlalchemy import insert, select, update
+from sqlalchemy import bindparam, insert, select, update
 from sqlalchemy.orm import Session
 
 from alder.core.database import emit_after_commit
@@ -14,6 +15,12 @@ from alder.jobs.models import Job
 MAX_SWEEP_JOB_COUNT = 1000
 
 _INSERT_JOB = insert(Job)
+_SELECT_DUE_JOB_IDS = (
+    select(Job.id)
+    .where(Job.name == bindparam("name"), Job.run_at <= bindparam("now"), Job.failed_at.is_(None))
+    .order_by(Job.run_at)
+    .limit(MAX_SWEEP_JOB_COUNT)
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -33,14 +40,14 @@ def enqueue_job(session: Session, *, name: str, payload: dict[str, Any]) -> None
     emit_after_commit(session, JobReference(job_id, name))
 
 
-def list_due_jobs(session: Session) -> list[JobReference]:
-    rows = session.execute(
-        select(Job.id, Job.name)
-        .where(Job.run_at <= datetime.now(UTC), Job.failed_at.is_(None))
-        .order_by(Job.run_at)
-        .limit(MAX_SWEEP_JOB_COUNT)
-    )
-    return [JobReference(row.id, row.name) for row in rows]
+def list_due_jobs(session: Session, *, names: Iterable[str]) -> list[JobReference]:
+    """Return the oldest due jobs of each name, so that one name's backlog hides no other."""
+    now = datetime.now(UTC)
+    return [
+        JobReference(job_id, name)
+        for name in names
+        for job_id in session.connection().scalars(_SELECT_DUE_JOB_IDS, {"name": name, "now": now})
+    ]
 
 
 def release_job_leases(session: Session) -> None:

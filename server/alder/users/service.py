@@ -29,7 +29,13 @@ def _create_input_error(parameter: str, value: str, expectation: str) -> Invalid
     return InvalidInputError("invalid_input", f"{parameter}={value[:80]!r} must be {expectation}.")
 
 
-def _normalize_home_states(home_states: Iterable[str]) -> list[str]:
+def normalize_email(email: str) -> str:
+    if not _EMAIL_ADDRESS.fullmatch(email.strip()):
+        raise _create_input_error("email", email, "one mail address")
+    return email.strip()
+
+
+def normalize_home_states(home_states: Iterable[str]) -> list[str]:
     codes = []
     for home_state in home_states:
         code = find_us_state(home_state)
@@ -66,9 +72,9 @@ def create_user(
         username=normalize_username(username),
         auth_subject=auth_subject.strip(),
         display_name=" ".join(display_name.split()),
-        email=email.strip(),
+        email=normalize_email(email),
         password_hash=password_hash,
-        home_states=_normalize_home_states(home_states),
+        home_states=normalize_home_states(home_states),
         language=language,
         created_at=now,
     )
@@ -78,8 +84,6 @@ def create_user(
         raise _create_input_error("auth_subject", auth_subject, "the cardholder's id")
     if not user.display_name:
         raise _create_input_error("display_name", display_name, "the cardholder's name")
-    if not _EMAIL_ADDRESS.fullmatch(user.email):
-        raise _create_input_error("email", email, "one mail address")
     _check_unique_user(session, user)
     session.add(user)
     session.flush()

@@ -1,7 +1,6 @@
 import os
 import re
 import subprocess
-import sys
 from contextlib import contextmanager
 
 import httpx
@@ -10,6 +9,7 @@ import pytest
 from alder.main import create_production_context
 from dev.server.processor_api import create_processor_api
 from tests.support.accounts import PASSWORD, TIME_ZONE, Account
+from tests.support.deployment import ALDER_COMMAND, API_KEY
 from tests.support.processor import WEBHOOK_SECRET
 from tests.support.server import SESSION_SECRET
 from tests.support.service_servers import (
@@ -21,11 +21,7 @@ from tests.support.service_servers import (
     run_smtp_server,
 )
 
-API_KEY = "processor-api-key"
-UVICORN_COMMAND = [
-    *(sys.executable, "-m", "uvicorn", "--factory", "alder.main:create_production_app"),
-    *("--host", LOOPBACK_ADDRESS, "--port", "0"),
-]
+SERVE_COMMAND = [ALDER_COMMAND, "serve", "--host", LOOPBACK_ADDRESS, "--port", "0"]
 
 
 @pytest.fixture
@@ -58,7 +54,7 @@ def environment(server, database_url, tmp_path, monkeypatch):
 @contextmanager
 def run_production_server(directory):
     """Yield a client of a server process, and the list that receives its log lines."""
-    with run_process(UVICORN_COMMAND, stderr=subprocess.STDOUT, cwd=directory) as output:
+    with run_process(SERVE_COMMAND, stderr=subprocess.STDOUT, cwd=directory) as output:
         while not (match := re.search(r"running on (\S+)", output.read_line())):
             pass
         with httpx.Client(base_url=match[1], timeout=TIMEOUT_SECONDS) as client:
@@ -78,7 +74,7 @@ def test_real_adapters_sign_in_and_link_without_logging_secrets(server, environm
 
     log = "".join(log_lines)
     assert card["processorCardId"] == account.issued_card.processor_card_id
-    assert "POST /cards/link" in log
+    assert "/cards/link" in log
     assert not any(secret in log for secret in (PASSWORD, token, account.issued_card.card_number))
 
 
@@ -93,7 +89,7 @@ def test_process_without_a_secret_exits_with_a_message_alone(environment, monkey
     monkeypatch.delenv("ALDER_SESSION_SECRET")
 
     result = subprocess.run(
-        UVICORN_COMMAND, capture_output=True, text=True, cwd=tmp_path, timeout=TIMEOUT_SECONDS
+        SERVE_COMMAND, capture_output=True, text=True, cwd=tmp_path, timeout=TIMEOUT_SECONDS
     )
 
     assert result.returncode == 1
@@ -111,6 +107,8 @@ def test_process_without_a_secret_exits_with_a_message_alone(environment, monkey
         ("ALDER_BCRYPT_ROUNDS", "4"),
         ("ALDER_SMTP_HOST", ""),
         ("ALDER_DATABASE_URL", "not a url"),
+        ("ALDER_BROKER_URL", "amqp://guest:secret@localhost"),
+        ("ALDER_METRICS_TOKEN", "2short"),
     ],
 )
 def test_missing_or_weak_setting_is_named_without_its_value(environment, monkeypatch, name, value):

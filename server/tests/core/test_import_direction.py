@@ -6,8 +6,10 @@ from pathlib import Path
 import alder
 
 LAYERS = [
-    {"main", "cli", "worker"},
-    {"cli_cardholders"},
+    {"cli"},
+    {"cli_cardholders", "cli_jobs", "cli_processes"},
+    {"worker"},
+    {"main"},
     {"startup"},
     {"app"},
     {"scheduler"},

@@ -110,7 +110,7 @@ def test_start_releases_the_lease_of_a_killed_process(database):
     InProcessJobRunner(database, JobExecutor(database, {})).start()
 
     with database.read() as session:
-        assert len(list_due_jobs(session)) == 1
+        assert len(list_due_jobs(session, names=["task"])) == 1
 
 
 def test_commit_wakes_a_push_while_the_processor_queue_hangs(database):

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 from sqlalchemy import select, update
 
-from alder.handlers.registry import create_job_executor
+from alder.handlers.registry import JOB_HANDLERS, create_job_executor
 from alder.jobs.models import Job
 from alder.jobs.service import list_due_jobs
 
@@ -18,6 +18,9 @@ class ManualJobRunner:
         pass
 
     def dispatch_job(self, job):
+        pass
+
+    def redispatch_jobs(self, queue, jobs):
         pass
 
     def stop(self):
@@ -41,4 +44,4 @@ class ManualJobRunner:
 
     def _list_due_jobs(self):
         with self._database.read() as session:
-            return list_due_jobs(session)
+            return list_due_jobs(session, names=JOB_HANDLERS)
