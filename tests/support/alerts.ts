@@ -1,9 +1,10 @@
 // Raises each type of alert on the dev server. Jest and Playwright share this module.
+import { changeControls, createLimit } from './card-settings';
 import type { ServerClient, Session } from './server-client';
 
 type Account = { session: Session; card: { id: string; processorCardId: string } };
 
-export const ELECTRONICS_STORE = {
+const ELECTRONICS_STORE = {
   id: 'mer_volt',
   name: 'VOLT ELECTRONICS',
   mcc: '5732',
@@ -12,15 +13,7 @@ export const ELECTRONICS_STORE = {
   lat: 25.77,
   lng: -80.19,
 };
-const GAS_STATION = { id: 'mer_ridgeline', name: 'RIDGELINE FUEL', mcc: '5541' };
-
-async function changeControls({ session, card }: Account, change: object) {
-  const path = `/cards/${card.id}/controls`;
-  await session.sendRequest('PUT', path, {
-    ...(await session.sendRequest('GET', path)),
-    ...change,
-  });
-}
+export const GAS_STATION = { id: 'mer_ridgeline', name: 'RIDGELINE FUEL', mcc: '5541' };
 
 const ALERT_CAUSES = {
   async suspicious(server: ServerClient, { card }: Account) {
@@ -41,15 +34,9 @@ const ALERT_CAUSES = {
     await server.authorizePurchase(card, { amountCents: 725 });
   },
 
-  async overLimit(server: ServerClient, { session, card }: Account) {
-    await session.sendRequest('POST', '/limits', {
-      cardId: card.id,
-      scopeType: 'category',
-      scopeValue: 'restaurants',
-      period: 'monthly',
-      amountCents: 10000,
-    });
-    await server.authorizePurchase(card, { amountCents: 8500 });
+  async overLimit(server: ServerClient, account: Account) {
+    await createLimit(account);
+    await server.authorizePurchase(account.card, { amountCents: 8500 });
   },
 
   async locationUnverified(server: ServerClient, account: Account) {

@@ -23,7 +23,7 @@ _ENGLISH = {
     "locationUnverified.title": "Location not checked",
     "locationUnverified.body": "{purchase} was approved. We couldn’t check that it was near "
     "your phone.",
-    "postedWhileBlocked.title": "Charged despite your controls",
+    "postedWhileBlocked.title": "Charged while blocked",
     "postedWhileBlocked.body": "{purchase} was charged without our approval.",
     "walletAdded.title": "Did you add your card to {wallet}?",
     "walletAdded.body": "Your card can now pay from {device}.",
@@ -65,7 +65,7 @@ _FRENCH = {
     "locationUnverified.title": "Position non vérifiée",
     "locationUnverified.body": "Achat accepté\u00a0: {purchase}. Nous n’avons pas pu vérifier "
     "qu’il a eu lieu près de votre téléphone.",
-    "postedWhileBlocked.title": "Débité malgré vos contrôles",
+    "postedWhileBlocked.title": "Débité malgré un blocage",
     "postedWhileBlocked.body": "Débité sans notre accord\u00a0: {purchase}.",
     "walletAdded.title": "Avez-vous ajouté votre carte à {wallet}\u00a0?",
     "walletAdded.body": "Votre carte peut désormais payer depuis {device}.",

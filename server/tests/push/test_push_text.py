@@ -74,7 +74,7 @@ def create_message(alert_type, *, language="en", nickname="Everyday", location=M
         (
             "postedWhileBlocked",
             {"violations": [{"rule": "frozen"}]},
-            "Charged despite your controls",
+            "Charged while blocked",
             "$20.00 at Basalt Coffee (Miami, FL) was charged without our approval. "
             "Your card is frozen.",
         ),

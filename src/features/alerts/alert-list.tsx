@@ -4,14 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useErrorMessage } from '@/shared/api/error-message';
+import { useErrorToast } from '@/shared/api/use-error-toast';
 import { useFormatters } from '@/shared/format/use-formatters';
 import { Button } from '@/shared/ui/button';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { PagedList } from '@/shared/ui/paged-list';
 import { SectionLabel } from '@/shared/ui/section';
 import { RowGroupItem } from '@/shared/ui/surface';
-import { showToast } from '@/shared/ui/toast';
 import { useIsOnline } from '@/shared/ui/use-is-online';
 
 import { type Alert, useAlertSummary, useMarkAllAlertsRead } from './alert-queries';
@@ -80,7 +79,7 @@ export function AlertList({ alerts, query }: AlertListProps): ReactElement {
 function MarkAllReadButton(): ReactElement | null {
   const { t } = useTranslation('alerts');
   const isOnline = useIsOnline();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const unreadCount = useAlertSummary().data?.unreadCount ?? 0;
   const { mutate, isPending } = useMarkAllAlertsRead();
 
@@ -91,11 +90,7 @@ function MarkAllReadButton(): ReactElement | null {
       label={t('inbox.markAllRead')}
       loading={isPending}
       disabled={!isOnline}
-      onPress={() =>
-        mutate(undefined, {
-          onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }),
-        })
-      }
+      onPress={() => mutate(undefined, { onError: showErrorToast })}
     />
   ) : null;
 }

@@ -29,7 +29,7 @@ export function AlertRow({ alert, onPress }: { alert: Alert; onPress(): void }):
   const isStacked = useStackedLayout();
   const { icon, tone, title, summary } = useAlertDescription(alert);
   const getViolationText = useViolationText();
-  const [violation] = alert.type === 'declined' ? alert.details.violations : [];
+  const [violation] = alert.details.violations;
   const reason = violation && getViolationText(violation).title;
   const time = formatTime(alert.createdAt);
   const badgeName = getBadgeName(alert);
@@ -45,9 +45,19 @@ export function AlertRow({ alert, onPress }: { alert: Alert; onPress(): void }):
     >
       {isStacked ? null : <IconCircle icon={icon} tone={tone} />}
       <View className="flex-1 justify-center">
-        <Text variant="headline" weight={alert.read ? 'medium' : 'bold'}>
-          {title}
-        </Text>
+        <View className="flex-row items-start gap-2">
+          <Text variant="headline" weight={alert.read ? 'medium' : 'bold'} className="flex-1">
+            {title}
+          </Text>
+          <View className="min-h-5 flex-row items-center gap-1.5">
+            {isStacked ? null : (
+              <Text variant="footnote" tabular>
+                {time}
+              </Text>
+            )}
+            {alert.read ? null : <View className="h-2.5 w-2.5 rounded-full bg-accent" />}
+          </View>
+        </View>
         <Text variant="footnote" tone={alert.read ? 'muted' : 'foreground'}>
           {summary}
         </Text>
@@ -58,14 +68,6 @@ export function AlertRow({ alert, onPress }: { alert: Alert; onPress(): void }):
             <Badge label={badgeLabel} {...BADGE_STYLES[badgeName]} />
           </View>
         ) : null}
-      </View>
-      <View className="items-end gap-2 pt-0.5">
-        {isStacked ? null : (
-          <Text variant="footnote" tabular>
-            {time}
-          </Text>
-        )}
-        {alert.read ? null : <View className="h-2.5 w-2.5 rounded-full bg-accent" />}
       </View>
     </Pressable>
   );

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useErrorMessage } from '@/shared/api/error-message';
+import { useErrorToast } from '@/shared/api/use-error-toast';
 import { useTheme } from '@/shared/theme/use-theme';
 import { IconCircle } from '@/shared/ui/icon-circle';
 import { ListRow } from '@/shared/ui/list-row';
-import { showToast } from '@/shared/ui/toast';
 import { useIsOnline } from '@/shared/ui/use-is-online';
 
 import { useOpenTransactionAlert } from './alert-queries';
@@ -23,13 +22,13 @@ export function DisputeRow(transaction: DisputeRowProps): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { mutate, isPending } = useOpenTransactionAlert();
 
   function openAlert(): void {
     mutate(transaction, {
       onSuccess: ({ id }) => navigation.navigate('AlertReview', { alertId: id }),
-      onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }),
+      onError: showErrorToast,
     });
   }
 

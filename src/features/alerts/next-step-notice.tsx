@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@/shared/format/text';
 import { Button } from '@/shared/ui/button';
 import { Notice } from '@/shared/ui/notice';
 import { SupportCallButton } from '@/shared/ui/support-call-button';
+
+import { useViolationText } from '@/shared/violations/use-violation-text';
 
 import type { Alert } from './alert-queries';
 
@@ -12,11 +15,13 @@ import type { Alert } from './alert-queries';
 export function NextStepNotice({ alert }: { alert: Alert }): ReactElement | null {
   const { t } = useTranslation('alerts', { keyPrefix: 'review' });
   const navigation = useNavigation();
-  const { cardId, type, response, card } = alert;
+  const getViolationText = useViolationText();
+  const { cardId, type, response, card, details } = alert;
 
   if (type === 'postedWhileBlocked') {
+    const reasons = details.violations.map((violation) => getViolationText(violation).title);
     return (
-      <Notice title={t('posted.title')} message={t('posted.message')}>
+      <Notice title={joinDetails(...reasons)} message={t('posted')}>
         <SupportCallButton size="sm" />
       </Notice>
     );

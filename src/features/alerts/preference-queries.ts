@@ -2,9 +2,8 @@ import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tan
 
 import { type Schemas, unwrapResponse } from '@/shared/api/api-client';
 import { useApi } from '@/shared/api/api-context';
-import { useErrorMessage } from '@/shared/api/error-message';
+import { useErrorToast } from '@/shared/api/use-error-toast';
 import { queryKeys } from '@/shared/api/query-keys';
-import { showToast } from '@/shared/ui/toast';
 
 export type AlertPreferences = Schemas['AlertPreferences'];
 export type PreferenceChange = Partial<Omit<AlertPreferences, 'suspicious'>>;
@@ -32,7 +31,7 @@ interface PreferenceEditor {
 export function usePreferenceEditor(saved: AlertPreferences): PreferenceEditor {
   const api = useApi();
   const queryClient = useQueryClient();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { mutate, variables, isPending } = useMutation({
     // Each request replaces all preferences, so requests must arrive in order.
     scope: { id: 'alertPreferences' },
@@ -43,7 +42,7 @@ export function usePreferenceEditor(saved: AlertPreferences): PreferenceEditor {
       queryClient.setQueryData(queryKey, preferences);
     },
     onError(error) {
-      showToast({ type: 'error', message: getErrorMessage(error) });
+      showErrorToast(error);
       void queryClient.invalidateQueries({ queryKey });
     },
   });

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/shared/format/use-formatters';
-import { Badge } from '@/shared/ui/badge';
+import { Icon } from '@/shared/ui/icon';
 import { IconCircle } from '@/shared/ui/icon-circle';
 import { ListRow } from '@/shared/ui/list-row';
 import { Section } from '@/shared/ui/section';
@@ -31,7 +31,7 @@ export function PreferenceSwitches({ saved }: { saved: AlertPreferences }): Reac
             title={t('preferences.suspicious')}
             subtitle={t('preferences.suspiciousDescription')}
             leading={<IconCircle icon="shield-half" tone="warning" />}
-            value={<Badge label={t('preferences.alwaysOn')} tone="accent" />}
+            trailing={<Icon name="lock-closed" size={18} tone="muted" />}
           />
         </RowGroup>
       </Section>

@@ -13,6 +13,11 @@ import type { Alert, AlertAnswer } from './alert-queries';
 import { LimitActions } from './limit-usage';
 import type { AlertReview } from './use-alert-review';
 
+interface ReviewProps {
+  alert: Alert;
+  review: AlertReview;
+}
+
 interface AnswerButtonProps extends Omit<ButtonProps, 'onPress'> {
   review: AlertReview;
   answer: AlertAnswer;
@@ -32,13 +37,7 @@ function AnswerButton({ review, answer, ...buttonProps }: AnswerButtonProps): Re
 }
 
 /** The footer of Alert review: the two answers, or what follows from the one that was given. */
-export function ReviewActions({
-  alert,
-  review,
-}: {
-  alert: Alert;
-  review: AlertReview;
-}): ReactElement {
+export function ReviewActions({ alert, review }: ReviewProps): ReactElement {
   const { t } = useTranslation(['alerts', 'common']);
   const navigation = useNavigation();
   const isCardActive = alert.card.status === 'active';
@@ -55,21 +54,12 @@ export function ReviewActions({
           <AnswerButton {...notMine} variant="frozen" label={t('review.reported.freezeAgain')} />
         ) : null}
         <SupportCallButton showNumber variant={isCardActive ? 'secondary' : 'primary'} />
-        <AnswerButton {...mine} variant="text" size="sm" label={t('review.changeToMine')} />
       </>
     );
   }
   if (alert.response === 'mine') {
     return (
-      <>
-        <Button variant="secondary" label={t('common:actions.done')} onPress={navigation.goBack} />
-        <AnswerButton
-          {...notMine}
-          variant="destructiveText"
-          size="sm"
-          label={t('review.changeToNotMine')}
-        />
-      </>
+      <Button variant="secondary" label={t('common:actions.done')} onPress={navigation.goBack} />
     );
   }
 
@@ -77,14 +67,14 @@ export function ReviewActions({
   const isSecondary = alert.type === 'declined' || alert.type === 'locationUnverified';
   return (
     <>
-      {isCardActive ? (
+      {isCardActive && !review.failure ? (
         <Text variant="footnote" className="pb-0.5 text-center">
           {t('review.freezeHint')}
         </Text>
       ) : null}
       {isSecondary ? (
         <ButtonRow>
-          <AnswerButton {...notMine} variant="secondary" icon="flag" className="grow" />
+          <AnswerButton {...notMine} variant="secondary" icon="snow" className="grow" />
           <AnswerButton {...mine} variant="secondary" className="grow" />
         </ButtonRow>
       ) : (
@@ -97,6 +87,22 @@ export function ReviewActions({
   );
 }
 
+/** Belongs outside the footer, where the second press of a double tap would reverse the answer. */
+export function ChangeAnswerButton({ alert, review }: ReviewProps): ReactElement | null {
+  const { t } = useTranslation('alerts');
+  if (alert.response === 'none' || alert.details.limit) return null;
+  return alert.response === 'mine' ? (
+    <AnswerButton
+      review={review}
+      answer="notMine"
+      variant="destructiveText"
+      label={t('review.changeToNotMine')}
+    />
+  ) : (
+    <AnswerButton review={review} answer="mine" variant="text" label={t('review.changeToMine')} />
+  );
+}
+
 /** Stays on screen, unlike a toast: after a failed "Not me" the card may still work. */
 export function AnswerFailureNotice({ review }: { review: AlertReview }): ReactElement | null {
   const { t } = useTranslation(['alerts', 'common']);
@@ -106,19 +112,17 @@ export function AnswerFailureNotice({ review }: { review: AlertReview }): ReactE
   const { answer, error } = review.failure;
   return (
     <Notice tone="danger" title={t(`review.failure.${answer}`)} message={getErrorMessage(error)}>
-      <ButtonRow>
-        {answer === 'notMine' ? (
-          <SupportCallButton size="sm" variant="primary" className="grow" />
-        ) : null}
+      {answer === 'notMine' ? <SupportCallButton size="sm" variant="primary" /> : null}
+      {/* A notification's answer can fail before the alert, and so its buttons, have loaded. */}
+      {review.query.data ? null : (
         <AnswerButton
           review={review}
           answer={answer}
           label={t('common:actions.retry')}
           size="sm"
           variant="secondary"
-          className="grow"
         />
-      </ButtonRow>
+      )}
     </Notice>
   );
 }

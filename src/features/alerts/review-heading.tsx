@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatCardLabel } from '@/shared/format/card-name';
 import { useFormatters } from '@/shared/format/use-formatters';
@@ -13,7 +13,10 @@ import { Text } from '@/shared/ui/text';
 import type { Alert } from './alert-queries';
 import { useAlertDescription } from './use-alert-description';
 
-const HEADING_CLASS = 'items-center gap-2 px-2 pb-3 pt-1';
+const HEADING_CLASS = 'items-center gap-1.5 px-2 pb-2';
+
+/** In a shorter window the icon would push the purchase behind the answer buttons. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 700;
 
 interface Heading {
   icon: IconName;
@@ -33,14 +36,13 @@ function useHeading(alert: Alert): Heading {
   const { formatMoney } = useFormatters();
   const { kind, icon, tone, title } = useAlertDescription(alert);
   const { response, transaction, details } = alert;
-  const card = formatCardLabel(alert.card);
 
   if (response === 'notMine') {
     const { status } = alert.card;
     return {
       ...REPORTED_STYLES[status],
       title: t(`reported.${status}Title`),
-      message: t(`reported.${status}Message`, { card }),
+      message: t(`reported.${status}Message`),
     };
   }
   if (response === 'mine') {
@@ -59,17 +61,25 @@ function useHeading(alert: Alert): Heading {
     icon,
     tone,
     title: kind === 'purchase' ? t('question') : title,
-    message: t(`messages.${messageKey}`, { card, amount: formatMoney(remainingCents) }),
+    message: t(`messages.${messageKey}`, { amount: formatMoney(remainingCents) }),
   };
 }
 
 /** What happened; after an answer, what the answer did. */
 export function ReviewHeading({ alert }: { alert: Alert }): ReactElement {
   const { icon, tone, title, message } = useHeading(alert);
+  const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
   return (
     <View className={HEADING_CLASS}>
-      <IconCircle icon={icon} tone={tone} size="lg" />
-      <Text variant="largeTitle" role="heading" className="pt-1 text-center">
+      {hasIcon ? (
+        <View className="pb-2">
+          <IconCircle icon={icon} tone={tone} size="lg" />
+        </View>
+      ) : null}
+      <Text variant="overline" className="text-center">
+        {formatCardLabel(alert.card)}
+      </Text>
+      <Text variant="largeTitle" role="heading" className="text-center">
         {title}
       </Text>
       <Text tone="muted" className="text-center">
@@ -83,11 +93,12 @@ export function ReviewSkeleton(): ReactElement {
   return (
     <>
       <View className={HEADING_CLASS}>
-        <Skeleton className="h-[72px] w-[72px] rounded-full" />
-        <Skeleton className="my-2.5 h-6 w-48 rounded-full" />
+        <Skeleton className="mb-2 h-[72px] w-[72px] rounded-full" />
+        <Skeleton className="my-0.5 h-2.5 w-24 rounded-full" />
+        <Skeleton className="my-1.5 h-6 w-48 rounded-full" />
         <Skeleton className="mb-1 h-3 w-64 rounded-full" />
       </View>
-      <Skeleton className="h-52 rounded-card" />
+      <Skeleton className="h-60 rounded-card" />
     </>
   );
 }

@@ -7,45 +7,53 @@ import type { QueryDomain } from './live-topics';
 /** Changes within this time share one refetch. */
 export const BATCH_DELAY_MS = 150;
 
+type RefetchOptions = { includeFailed: boolean };
+
 interface RefetchScheduler {
-  /** Refetches the queries of `domains`, except those that failed and offer a retry. */
-  scheduleRefetch(domains: QueryDomain[]): void;
+  scheduleRefetch(domains: QueryDomain[], options: RefetchOptions): void;
   stop(): void;
 }
 
+/** Invalidation does not restart a first load, whose response may predate the change. */
+function isFirstLoadRunning({ state }: Query): boolean {
+  return state.data === undefined && state.fetchStatus !== 'idle';
+}
+
 export function createRefetchScheduler(queryClient: QueryClient): RefetchScheduler {
-  const pendingQueries = new Set<Query>();
+  const pendingQueries = new Map<Query, RefetchOptions>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function refetchPendingQueries(): void {
+  function takeDueQueries(): Set<Query> {
+    const dueQueries = new Set<Query>();
+    for (const [query, { includeFailed }] of pendingQueries) {
+      if (isFirstLoadRunning(query)) continue;
+      pendingQueries.delete(query);
+      if (includeFailed || query.state.status !== 'error') dueQueries.add(query);
+    }
+    return dueQueries;
+  }
+
+  function refetchDueQueries(): void {
     timer = undefined;
     // A refetch during a mutation would undo its optimistic update.
     if (queryClient.isMutating() === 0) {
-      // Invalidation does not restart a first load, whose response may predate the change.
-      const dueQueries = new Set(
-        [...pendingQueries].filter(
-          ({ state }) => state.data !== undefined || state.fetchStatus === 'idle',
-        ),
-      );
-      dueQueries.forEach((query) => pendingQueries.delete(query));
-      void queryClient.invalidateQueries({
-        predicate: (query) => dueQueries.has(query) && query.state.status !== 'error',
-      });
+      const dueQueries = takeDueQueries();
+      void queryClient.invalidateQueries({ predicate: (query) => dueQueries.has(query) });
     }
     startTimer();
   }
 
   function startTimer(): void {
     if (pendingQueries.size > 0) {
-      timer ??= setTimeout(refetchPendingQueries, BATCH_DELAY_MS);
+      timer ??= setTimeout(refetchDueQueries, BATCH_DELAY_MS);
     }
   }
 
   return {
-    scheduleRefetch(domains) {
+    scheduleRefetch(domains, options) {
       for (const domain of domains) {
         const queries = queryClient.getQueryCache().findAll({ queryKey: queryKeys[domain].all });
-        queries.forEach((query) => pendingQueries.add(query));
+        queries.forEach((query) => pendingQueries.set(query, options));
       }
       startTimer();
     },

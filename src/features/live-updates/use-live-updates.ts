@@ -27,16 +27,11 @@ export function useLiveUpdates(): void {
     const closeConnection = openLiveConnection({
       config,
       token,
-      onReady({ isReconnect }) {
-        scheduler.scheduleRefetch(LIVE_DOMAINS);
-        if (isReconnect) {
-          // The outage that broke the socket also failed these.
-          void queryClient.invalidateQueries({
-            predicate: ({ state }) => state.status === 'error',
-          });
-        }
-      },
-      onChange: (topics) => scheduler.scheduleRefetch(topics.flatMap(getTopicDomains)),
+      // After an outage, the failed queries can succeed. On a first connect they have just failed.
+      onReady: ({ isReconnect }) =>
+        scheduler.scheduleRefetch(LIVE_DOMAINS, { includeFailed: isReconnect }),
+      onChange: (topics) =>
+        scheduler.scheduleRefetch(topics.flatMap(getTopicDomains), { includeFailed: true }),
       onUnauthorized: () => void endSession('unauthorized'),
     });
     return () => {

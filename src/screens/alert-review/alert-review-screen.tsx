@@ -2,7 +2,11 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AlertAnswer } from '@/features/alerts/alert-queries';
-import { AnswerFailureNotice, ReviewActions } from '@/features/alerts/review-actions';
+import {
+  AnswerFailureNotice,
+  ChangeAnswerButton,
+  ReviewActions,
+} from '@/features/alerts/review-actions';
 import { ReviewHeading, ReviewSkeleton } from '@/features/alerts/review-heading';
 import { useAlertReview } from '@/features/alerts/use-alert-review';
 import type { StackScreenProps } from '@/shared/routes/routes';
@@ -39,18 +43,25 @@ function AlertReview({ navigation, route }: AlertReviewProps): ReactElement {
       title={t('review.title')}
       updatedAt={query.dataUpdatedAt}
       onRefresh={query.refetch}
-      footer={query.data ? <ReviewActions alert={query.data} review={review} /> : null}
+      footer={
+        <>
+          <AnswerFailureNotice review={review} />
+          {query.data ? <ReviewActions alert={query.data} review={review} /> : null}
+        </>
+      }
     >
-      <AnswerFailureNotice review={review} />
       <QueryView query={query} skeleton={<ReviewSkeleton />}>
         {(alert) => (
           <>
             <ReviewHeading alert={alert} />
             <ReviewBody alert={alert} />
+            <ChangeAnswerButton alert={alert} review={review} />
           </>
         )}
       </QueryView>
-      {query.isError && !query.data ? <SupportCallButton variant="text" /> : null}
+      {query.isError && !query.data && !review.failure ? (
+        <SupportCallButton variant="text" />
+      ) : null}
     </StackScreen>
   );
 }

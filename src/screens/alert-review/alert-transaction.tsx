@@ -13,7 +13,7 @@ import { MerchantAvatar } from '@/shared/ui/merchant-avatar';
 import { RowGroup } from '@/shared/ui/surface';
 import { Text } from '@/shared/ui/text';
 
-const MAP_HEIGHT = 150;
+const MAP_HEIGHT = 170;
 
 interface AlertTransactionProps {
   transaction: Transaction;
@@ -35,14 +35,6 @@ export function AlertTransaction({ transaction, pinTone }: AlertTransactionProps
 
   return (
     <RowGroup>
-      {pinTone && map.isAvailable && !isOnline && lat !== null && lng !== null ? (
-        <map.PinMap
-          coordinate={{ lat, lng }}
-          tone={pinTone}
-          height={MAP_HEIGHT}
-          accessibilityLabel={t('detail.map', { name: merchant.name, locality })}
-        />
-      ) : null}
       <ListRow
         title={merchant.name}
         subtitle={joinDetails(locality, formatDateTime(transaction.occurredAt))}
@@ -56,6 +48,14 @@ export function AlertTransaction({ transaction, pinTone }: AlertTransactionProps
         trailing={null}
         onPress={() => navigation.navigate('TransactionDetail', { transactionId: id, cardId })}
       />
+      {pinTone && map.isAvailable && !isOnline && lat !== null && lng !== null ? (
+        <map.PinMap
+          coordinate={{ lat, lng }}
+          tone={pinTone}
+          height={MAP_HEIGHT}
+          accessibilityLabel={t('detail.map', { name: merchant.name, locality })}
+        />
+      ) : null}
     </RowGroup>
   );
 }

@@ -64,7 +64,7 @@ export function ReviewBody({ alert }: { alert: Alert }): ReactElement {
         <AlertDecline alert={alert} transaction={transaction} />
       ) : null}
       <NextStepNotice alert={alert} />
-      {type === 'suspicious' && !transaction ? <RecentPurchases alert={alert} /> : null}
+      {!transaction && response === 'none' ? <RecentPurchases alert={alert} /> : null}
     </>
   );
 }

@@ -25,33 +25,34 @@ export default {
     reached: 'Plafond atteint',
     exceeded: 'Plafond dépassé',
     locationUnverified: 'Position non vérifiée',
-    postedWhileBlocked: 'Débité malgré vos contrôles',
-    walletAdded: 'Carte ajoutée à un portefeuille',
+    postedWhileBlocked: 'Débité malgré un blocage',
+    walletAdded: 'Nouveau portefeuille',
   },
   summaries: {
     purchase: '{{amount}} chez {{merchant}}',
     activity: 'Activité inhabituelle sur {{card}}',
     limit: '{{scope}}\u00A0: {{used}} sur {{limit}}',
-    wallet: '{{card}} a été ajoutée à {{wallet}}',
+    wallet: '{{card}} ajoutée à {{wallet}}',
   },
   wallets: { apple: 'Cartes d’Apple', google: 'Google Wallet', unknown: 'un portefeuille' },
   review: {
     title: 'Vérification',
     question: 'Reconnaissez-vous cet achat\u00A0?',
     messages: {
-      suspicious: 'Cet achat semble inhabituel pour {{card}}.',
+      suspicious: 'Cet achat semble inhabituel pour votre carte.',
       activity:
-        'Nous avons remarqué une activité inhabituelle sur {{card}}. Vérifiez ses derniers achats ci-dessous.',
-      declined: 'Un achat avec {{card}} n’a pas abouti.',
-      purchase: 'Cet achat a été fait avec {{card}}.',
+        'Nous avons remarqué une activité inhabituelle sur votre carte. Vérifiez ses derniers achats.',
+      declined: 'Cet achat n’a pas abouti.',
+      purchase: 'Cet achat a été fait avec votre carte.',
       locationUnverified:
-        'Nous avons accepté cet achat avec {{card}}, sans pouvoir vérifier qu’il a eu lieu près de votre téléphone.',
+        'Nous avons accepté cet achat sans pouvoir vérifier qu’il a eu lieu près de votre téléphone.',
       postedWhileBlocked:
-        'Le commerçant a débité {{card}} sans notre accord\u00A0: vos contrôles n’ont pas pu l’arrêter.',
-      walletAdded: '{{card}} peut désormais payer depuis cet appareil.',
-      near: 'Il vous reste {{amount}}. Un achat plus élevé sera refusé.',
-      reached: 'Les prochains achats seront refusés jusqu’à la remise à zéro du plafond.',
-      exceeded: 'Un achat a été débité pour plus que le montant accepté, ou sans accord.',
+        'Le commerçant a débité votre carte sans demander, et nous n’avons pas pu refuser.',
+      walletAdded:
+        'Votre carte a été ajoutée à un portefeuille et peut payer depuis l’appareil ci-dessous.',
+      near: 'Il restait {{amount}} après cet achat. Tout dépassement est refusé.',
+      reached: 'Cet achat a épuisé le plafond. Tout dépassement est refusé.',
+      exceeded: 'Un achat a été débité pour plus que le montant accepté, ou sans notre accord.',
     },
     mine: 'C’était moi',
     notMine: 'Pas moi',
@@ -61,10 +62,10 @@ export default {
     unknownDevice: 'Appareil sans nom',
     recentPurchases: 'Achats récents',
     otherPurchases: 'Vérifiez vos autres achats',
-    noOtherPurchases: 'Cette carte n’a aucun autre achat.',
+    noOtherPurchases: 'Aucun achat à vérifier.',
     confirmed: {
       title: 'Merci d’avoir confirmé',
-      message: 'Vous n’avez rien d’autre à faire.',
+      message: 'Votre réponse est enregistrée.',
       declinedMessage: 'L’achat a été refusé\u00A0: votre compte n’a pas été débité.',
       stillFrozenTitle: 'Votre carte est toujours gelée',
       stillFrozenMessage: 'Elle le reste jusqu’à ce que vous la dégeliez.',
@@ -73,13 +74,13 @@ export default {
     reported: {
       frozenTitle: 'Votre carte est gelée',
       frozenMessage:
-        'Les nouveaux achats avec {{card}} sont refusés. Appelez-nous pour le signaler et recevoir une nouvelle carte.',
+        'Les nouveaux achats sont refusés. Appelez-nous pour signaler la fraude et changer de carte.',
       activeTitle: 'Vous l’avez signalé',
       activeMessage:
-        '{{card}} a été dégelée depuis. Appelez-nous s’il vous faut une nouvelle carte.',
+        'Votre carte n’est plus gelée. Appelez-nous s’il vous faut une nouvelle carte.',
       closedTitle: 'Cette carte est résiliée',
       closedMessage:
-        '{{card}} ne peut plus servir. Appelez-nous pour tout achat que vous n’avez pas fait.',
+        'Elle ne peut plus servir. Appelez-nous pour tout achat que vous n’avez pas fait.',
       freezeAgain: 'Geler de nouveau',
     },
     failure: {
@@ -87,23 +88,20 @@ export default {
       notMine: 'Nous n’avons pas pu confirmer le gel',
     },
     location: {
-      title: 'Ce mode exige une position récente',
+      title: 'Aucune position à comparer',
       message:
         'La position de votre téléphone était absente ou ancienne, ou le commerçant n’a pas indiqué la sienne.',
       action: 'Vérifier la localisation',
     },
-    posted: {
-      title: 'Vous refusez ce débit\u00A0?',
-      message:
-        'Demandez au commerçant de le rembourser et de résilier tout contrat, ou appelez-nous pour le contester.',
-    },
+    posted:
+      'Si vous refusez ce débit, demandez au commerçant de le rembourser et de résilier tout contrat, ou appelez-nous pour le contester.',
     limit: {
       daily: 'Plafond quotidien',
       monthly: 'Plafond mensuel',
       of: 'sur {{limit}}',
       left: 'Reste {{amount}}',
       over: 'Dépassé de {{amount}}',
-      lastPurchase: 'L’achat en cause',
+      lastPurchase: 'Achat',
       edit: 'Voir les plafonds',
       purchases: 'Voir les achats',
     },
@@ -111,10 +109,9 @@ export default {
   preferences: {
     security: 'Sécurité',
     suspicious: 'Activité suspecte',
-    suspiciousDescription: 'Achats inhabituels et nouveaux portefeuilles',
-    alwaysOn: 'Toujours',
+    suspiciousDescription: 'Toujours activé, pour vous protéger',
     securityFootnote:
-      'Nous vous prévenons aussi à l’approche d’un plafond, et quand un contrôle n’a pas pu s’appliquer.',
+      'Nous vous signalons aussi toujours un nouveau portefeuille, un plafond proche et un contrôle qui n’a pas pu s’appliquer.',
     optional: 'Achats',
     everyPurchase: 'Chaque achat',
     everyPurchaseDescription: 'Dès que votre carte sert',
