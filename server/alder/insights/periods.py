@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 
 from alder.core.errors import InvalidInputError
-from alder.core.local_time import get_month_start
+from alder.core.local_time import InstantRange, get_date_range, get_month_start
 from alder.core.schemas import MAX_YEAR, MIN_YEAR
 
 TREND_MONTH_COUNT = 12
@@ -17,8 +17,8 @@ class DateRange:
     start_date: date
     end_date: date
 
-    def overlaps_range(self, other: "DateRange") -> bool:
-        return self.start_date <= other.end_date and other.start_date <= self.end_date
+    def get_period(self, time_zone: str) -> InstantRange:
+        return get_date_range(self.start_date, self.end_date, time_zone)
 
 
 def get_month_end(day: date) -> date:

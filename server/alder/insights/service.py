@@ -1,13 +1,12 @@
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from datetime import date, datetime
 from statistics import fmean
 from typing import Literal
 
 from sqlalchemy.orm import Session
 
-from alder.core.local_time import InstantRange, get_date_range, get_local_date, get_month_start
-from alder.insights import totals
+from alder.core.local_time import get_local_date, get_month_start
 from alder.insights.clusters import cluster_locations
 from alder.insights.periods import (
     DateRange,
@@ -16,41 +15,40 @@ from alder.insights.periods import (
     split_into_months,
 )
 from alder.insights.schemas import InsightItem, Insights, SpendComparison
-from alder.insights.totals import GroupTotal
-
-
-@dataclass(frozen=True, slots=True)
-class _SpendHistory:
-    """The cards that a request selects, read in the user's time zone."""
-
-    session: Session
-    card_ids: Sequence[str]
-    time_zone: str
-
-    def get_period(self, dates: DateRange) -> InstantRange:
-        return get_date_range(dates.start_date, dates.end_date, self.time_zone)
-
-    def get_total(self, dates: DateRange) -> GroupTotal:
-        period = self.get_period(dates)
-        return totals.get_period_total(self.session, card_ids=self.card_ids, period=period)
-
-    def find_posted_dates(self) -> DateRange | None:
-        bounds = totals.find_posted_bounds(self.session, card_ids=self.card_ids)
-        return bounds and DateRange(*(get_local_date(bound, self.time_zone) for bound in bounds))
+from alder.insights.totals import (
+    GroupTotal,
+    find_first_posted_at,
+    get_pending_cents,
+    list_group_totals,
+    list_period_totals,
+)
 
 
 def _summarize_groups(
-    history: _SpendHistory, groups: list[GroupTotal], dates: DateRange, posted: DateRange | None
+    session: Session,
+    card_ids: Sequence[str],
+    groups: list[GroupTotal],
+    dates: DateRange,
+    time_zone: str,
 ) -> Insights:
+    period = dates.get_period(time_zone)
+    first_posted_at = find_first_posted_at(session, card_ids=card_ids)
     return Insights(
         total_cents=sum(group.amount_cents for group in groups),
         purchase_count=sum(group.purchase_count for group in groups),
-        pending_cents=totals.get_pending_cents(
-            history.session, card_ids=history.card_ids, period=history.get_period(dates)
-        ),
+        pending_cents=get_pending_cents(session, card_ids=card_ids, period=period),
         items=[InsightItem.model_validate(group) for group in groups],
-        first_posted_date=posted.start_date if posted else None,
+        first_posted_date=first_posted_at and get_local_date(first_posted_at, time_zone),
     )
+
+
+def _has_history_in(insights: Insights, dates: DateRange) -> bool:
+    return insights.first_posted_date is not None and insights.first_posted_date <= dates.end_date
+
+
+def _is_finished_month(month: DateRange, today: date) -> bool:
+    whole_month = DateRange(get_month_start(month.start_date), get_month_end(month.start_date))
+    return month == whole_month and month.end_date < today
 
 
 def get_breakdown(
@@ -62,48 +60,44 @@ def get_breakdown(
     time_zone: str,
     now: datetime,
 ) -> Insights:
-    history = _SpendHistory(session, card_ids, time_zone)
-    posted_dates = history.find_posted_dates()
-    groups = totals.list_group_totals(
-        session, card_ids=card_ids, dimension=dimension, period=history.get_period(dates)
+    groups = list_group_totals(
+        session, card_ids=card_ids, dimension=dimension, period=dates.get_period(time_zone)
     )
-    insights = _summarize_groups(history, groups, dates, posted_dates)
+    insights = _summarize_groups(session, card_ids, groups, dates, time_zone)
     if dimension == "location":
         insights.clusters = cluster_locations(groups)
 
     previous_dates = find_comparison_range(dates, get_local_date(now, time_zone))
-    if previous_dates and posted_dates and posted_dates.start_date <= previous_dates.end_date:
+    if previous_dates and _has_history_in(insights, previous_dates):
+        [previous_total] = list_period_totals(
+            session, card_ids=card_ids, periods=[previous_dates.get_period(time_zone)]
+        )
         insights.comparison = SpendComparison(
             start_date=previous_dates.start_date,
             end_date=previous_dates.end_date,
-            total_cents=history.get_total(previous_dates).amount_cents,
+            total_cents=previous_total.amount_cents,
         )
     return insights
-
-
-def _is_finished_month(month: DateRange, today: date) -> bool:
-    whole_month = DateRange(get_month_start(month.start_date), get_month_end(month.start_date))
-    return month == whole_month and month.end_date < today
 
 
 def get_monthly_trend(
     session: Session, *, card_ids: Sequence[str], dates: DateRange, time_zone: str, now: datetime
 ) -> Insights:
-    history = _SpendHistory(session, card_ids, time_zone)
-    posted_dates = history.find_posted_dates()
-    today = get_local_date(now, time_zone)
-    groups = []
-    averaged_amounts = []
-    for month in split_into_months(dates):
-        month_key = f"{month.start_date:%Y-%m}"
-        if posted_dates and month.overlaps_range(posted_dates):
-            groups.append(replace(history.get_total(month), group_key=month_key))
-        else:
-            groups.append(GroupTotal(month_key, amount_cents=0, purchase_count=0))
-        has_history = posted_dates is not None and posted_dates.start_date <= month.end_date
-        if has_history and _is_finished_month(month, today):
-            averaged_amounts.append(groups[-1].amount_cents)
+    months = split_into_months(dates)
+    totals = list_period_totals(
+        session, card_ids=card_ids, periods=[month.get_period(time_zone) for month in months]
+    )
+    groups = {
+        month: replace(total, group_key=f"{month.start_date:%Y-%m}")
+        for month, total in zip(months, totals, strict=True)
+    }
+    insights = _summarize_groups(session, card_ids, list(groups.values()), dates, time_zone)
 
-    insights = _summarize_groups(history, groups, dates, posted_dates)
+    today = get_local_date(now, time_zone)
+    averaged_amounts = [
+        group.amount_cents
+        for month, group in groups.items()
+        if _has_history_in(insights, month) and _is_finished_month(month, today)
+    ]
     insights.monthly_average_cents = round(fmean(averaged_amounts)) if averaged_amounts else None
     return insights
