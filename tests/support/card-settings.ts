@@ -12,11 +12,6 @@ export function getLocalDate(dayOffset = 0) {
   return new Date(Date.parse(today) + dayOffset * DAY_MS).toISOString().slice(0, 10);
 }
 
-/** The accessible name of a day in the calendar. */
-export function getDayLabel(date: string) {
-  return new Date(date).toLocaleDateString('en-US', { dateStyle: 'full', timeZone: 'UTC' });
-}
-
 export function getControls({ session, card }: Account) {
   return session.sendRequest('GET', `/cards/${card.id}/controls`);
 }

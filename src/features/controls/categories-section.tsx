@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinDetails } from '@/shared/format/text';
 import {
   filterByViolation,
   useSubscriptionChecks,
@@ -29,9 +28,10 @@ export function CategoriesSection({
 
   function describeUsage(category: Category, isBlocked: boolean): string {
     const count = usage?.find((item) => item.category === category)?.purchaseCount;
-    const usageText = count ? t('categories.usage', { count }) : undefined;
-    if (isBlocked) return joinDetails(t('categories.blocked'), usageText);
-    return usageText ?? t(usage ? 'categories.unused' : 'categories.allowed');
+    if (count && isBlocked) return t('categories.blockedUsage', { purchaseCount: count });
+    if (count) return t('categories.usage', { count });
+    if (isBlocked) return t('categories.blocked');
+    return t(usage ? 'categories.unused' : 'categories.allowed');
   }
 
   function renderCategory(category: Category): ReactElement {

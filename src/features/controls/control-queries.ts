@@ -7,9 +7,14 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { type ApiClient, type Schemas, unwrapResponse } from '@/shared/api/api-client';
+import {
+  type ApiClient,
+  REQUEST_TIMEOUT_MS,
+  type Schemas,
+  unwrapResponse,
+} from '@/shared/api/api-client';
 import { useApi } from '@/shared/api/api-context';
-import { hasErrorCode } from '@/shared/api/api-error';
+import { ApiError, hasErrorCode } from '@/shared/api/api-error';
 import { queryKeys } from '@/shared/api/query-keys';
 import { useErrorToast } from '@/shared/api/use-error-toast';
 
@@ -17,13 +22,21 @@ import { applyControlChange, type ControlChange, type ControlSet } from './contr
 
 const MAX_SAVE_ATTEMPT_COUNT = 3;
 
-// A mutation `scope` would order the saves too, but it holds one back while the app is in the
-// background and sends it on return, which could be hours later.
 const latestSaveByCardId = new Map<string, Promise<unknown>>();
 
-/** Runs `save` after the card's previous save has settled, so taps apply in their order. */
+/**
+ * Runs `save` after the card's previous save has settled, so that taps apply in their order. Unlike
+ * a mutation `scope`, it drops a save that waited too long, as when the OS suspended the app.
+ */
 function runAfterPreviousSave(cardId: string, save: () => Promise<void>): Promise<void> {
-  const currentSave = (latestSaveByCardId.get(cardId) ?? Promise.resolve()).then(save, save);
+  const deadline = Date.now() + REQUEST_TIMEOUT_MS;
+  const saveBeforeDeadline = (): Promise<void> => {
+    if (Date.now() <= deadline) return save();
+    const message = `The change waited more than ${REQUEST_TIMEOUT_MS} ms for the previous save`;
+    throw new ApiError({ code: 'timeout', message });
+  };
+  const previousSave = latestSaveByCardId.get(cardId) ?? Promise.resolve();
+  const currentSave = previousSave.then(saveBeforeDeadline, saveBeforeDeadline);
   latestSaveByCardId.set(cardId, currentSave);
   return currentSave;
 }

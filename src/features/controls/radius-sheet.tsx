@@ -15,7 +15,7 @@ import { TextField } from '@/shared/ui/text-field';
 import { MAX_RADIUS_KM, MIN_RADIUS_KM } from './control-change';
 import { RadiusIllustration } from './radius-illustration';
 
-const PRESET_RADII_KM = [5, 10, 25, 50, 100];
+const PRESET_RADII_KM = [5, 25, 50, 100];
 
 /** Accepts `25` and `25 km`. Returns undefined for anything but whole kilometres in range. */
 function parseRadius(text: string): number | undefined {

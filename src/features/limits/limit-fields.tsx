@@ -84,7 +84,6 @@ function PeriodField({ control }: Pick<LimitFieldsProps, 'control'>): ReactEleme
   );
 }
 
-/** The amount comes last, so that the preview below it stays in view while the user types. */
 export function LimitFields({ cardId, control }: LimitFieldsProps): ReactElement {
   const { t } = useTranslation('limits');
   return (

@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  skipToken,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -46,18 +47,21 @@ export function useLimit(cardId: string, limitId: string): UseQueryResult<SpendL
 }
 
 /** What a limit with `terms` would have declined recently, and which subscriptions it will stop. */
-export function useLimitPreview(cardId: string, terms: LimitTerms): UseQueryResult<LimitPreview> {
+export function useLimitPreview(cardId: string, terms?: LimitTerms): UseQueryResult<LimitPreview> {
   const api = useApi();
-  const params = { path: { cardId }, query: terms };
+
+  async function fetchPreview(query: LimitTerms): Promise<LimitPreview> {
+    const params = { path: { cardId }, query };
+    const [backtest, charges] = await Promise.all([
+      unwrapResponse(api.GET('/cards/{cardId}/limit-backtest', { params })),
+      unwrapResponse(api.GET('/cards/{cardId}/subscriptions-over-limit', { params })),
+    ]);
+    return { ...backtest, terms: query, declinedCharges: charges.items };
+  }
+
   return useQuery({
     queryKey: queryKeys.limits.backtest({ cardId, ...terms }),
-    async queryFn() {
-      const [backtest, charges] = await Promise.all([
-        unwrapResponse(api.GET('/cards/{cardId}/limit-backtest', { params })),
-        unwrapResponse(api.GET('/cards/{cardId}/subscriptions-over-limit', { params })),
-      ]);
-      return { ...backtest, terms, declinedCharges: charges.items };
-    },
+    queryFn: terms ? () => fetchPreview(terms) : skipToken,
     placeholderData: keepPreviousData,
     gcTime: 0,
     meta: { persist: false },

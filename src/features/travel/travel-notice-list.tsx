@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Section } from '@/shared/ui/section';
 import { SupportCallButton } from '@/shared/ui/support-call-button';
+import { Text } from '@/shared/ui/text';
 
 import { TravelNoticeTile } from './travel-notice-tile';
 import { isNoticeOpen, type TravelNotice } from './travel-queries';
@@ -24,12 +26,7 @@ export function TravelNoticeList({ notices, onEdit }: TravelNoticeListProps): Re
     );
     if (members.length === 0) return [];
     return (
-      <Section
-        key={group}
-        title={t(`groups.${group}`)}
-        trailing={group === 'issuer' ? <SupportCallButton variant="text" size="sm" /> : undefined}
-        footnote={group === 'issuer' ? t('issuerFootnote') : undefined}
-      >
+      <Section key={group} title={t(`groups.${group}`)}>
         {members.map((notice) => (
           <TravelNoticeTile
             key={notice.id}
@@ -37,6 +34,14 @@ export function TravelNoticeList({ notices, onEdit }: TravelNoticeListProps): Re
             onPress={group === 'cardholder' ? () => onEdit(notice) : undefined}
           />
         ))}
+        {group === 'issuer' ? (
+          <View className="flex-row items-center gap-3 pl-0.5">
+            <Text variant="footnote" className="flex-1">
+              {t('issuerFootnote')}
+            </Text>
+            <SupportCallButton iconOnly />
+          </View>
+        ) : null}
       </Section>
     );
   });

@@ -49,7 +49,7 @@ export function TravelNoticeTile({ notice, onPress }: TravelNoticeTileProps): Re
     status === 'active'
       ? t('progress', { dayNumber, dayCount })
       : status === 'scheduled' && t('countdown', { count: countdownDayCount });
-  const details = joinDetails(timing, source === 'issuer' && t('filedByIssuer'));
+  const details = timing || (source === 'issuer' ? t('filedByIssuer') : '');
   const label = [title, dates, statusText, details, note].filter(Boolean).join(', ');
 
   const content = (

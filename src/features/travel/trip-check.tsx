@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/shared/format/use-formatters';
@@ -9,6 +9,7 @@ import { QueryView } from '@/shared/ui/query-view';
 import { Section } from '@/shared/ui/section';
 import { SkeletonRows } from '@/shared/ui/skeleton';
 import { RowGroup } from '@/shared/ui/surface';
+import { Text } from '@/shared/ui/text';
 import { type RuleViolation, useViolationText } from '@/shared/violations/use-violation-text';
 
 import type { TravelNotice } from './travel-queries';
@@ -27,9 +28,16 @@ export function TripCheck({ notice, onResolve }: TripCheckProps): ReactElement {
   const getViolationText = useViolationText('planned');
   const query = useTripCheck(notice);
 
-  function describeViolation(violation: RuleViolation): string {
+  function renderViolation(violation: RuleViolation, index: number): ReactElement {
     const { reason, detail } = getViolationText(violation);
-    return [t('check.declined', { reason }), detail].filter(Boolean).join(' ');
+    return (
+      <Fragment key={index}>
+        <Text variant="footnote" tone="danger">
+          {t('check.declined', { reason })}
+        </Text>
+        {detail ? <Text variant="footnote">{detail}</Text> : null}
+      </Fragment>
+    );
   }
 
   function renderItem({ key, category, amountCents, violations }: TripCheckItem): ReactElement {
@@ -42,8 +50,7 @@ export function TripCheck({ notice, onResolve }: TripCheckProps): ReactElement {
       <ListRow
         key={key}
         {...content}
-        subtitle={violations.map(describeViolation).join('\n')}
-        subtitleTone="danger"
+        subtitle={violations.map(renderViolation)}
         onPress={() => onResolve(firstViolation)}
       />
     ) : (

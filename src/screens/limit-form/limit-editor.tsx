@@ -9,7 +9,7 @@ import { useCardEditability } from '@/features/cards/use-card-editability';
 import { DeleteLimitButton } from '@/features/limits/delete-limit-button';
 import { LimitFields } from '@/features/limits/limit-fields';
 import { limitFormSchema } from '@/features/limits/limit-form-schema';
-import { LimitPreview } from '@/features/limits/limit-preview';
+import { BacktestSummary, SpendPreview, useFormPreview } from '@/features/limits/limit-preview';
 import { type SpendLimit, useSaveLimit } from '@/features/limits/limit-queries';
 import { getLimitScope } from '@/features/limits/limit-scope';
 import { hasErrorCode } from '@/shared/api/api-error';
@@ -41,6 +41,7 @@ export function LimitEditor({ cardId, limit }: LimitEditorProps): ReactElement {
       amount: limit ? formatAmountInput(limit.amountCents) : '',
     },
   });
+  const previewQuery = useFormPreview(cardId, control);
   const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
 
   function closeForm(message: string): void {
@@ -72,17 +73,20 @@ export function LimitEditor({ cardId, limit }: LimitEditorProps): ReactElement {
         ) : null
       }
       footer={
-        <Button
-          label={t('form.save')}
-          loading={isPending}
-          disabled={!isEditable}
-          onPress={() => void submitForm()}
-        />
+        <>
+          {previewQuery?.data ? <BacktestSummary preview={previewQuery.data} /> : null}
+          <Button
+            label={t('form.save')}
+            loading={isPending}
+            disabled={!isEditable}
+            onPress={() => void submitForm()}
+          />
+        </>
       }
     >
       {isClosed ? <ClosedCardNotice /> : null}
       <LimitFields cardId={cardId} control={control} />
-      <LimitPreview cardId={cardId} control={control} />
+      {previewQuery ? <SpendPreview query={previewQuery} /> : null}
       {discardSheet}
     </StackScreen>
   );

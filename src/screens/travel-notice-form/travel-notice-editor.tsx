@@ -15,6 +15,7 @@ import { hasFieldError } from '@/shared/api/api-error';
 import { useErrorMessage } from '@/shared/api/error-message';
 import { Button } from '@/shared/ui/button';
 import { StackScreen } from '@/shared/ui/screen';
+import { Text } from '@/shared/ui/text';
 import { TextField } from '@/shared/ui/text-field';
 import { showToast } from '@/shared/ui/toast';
 import { useDiscardGuard } from '@/shared/ui/use-discard-guard';
@@ -46,6 +47,8 @@ export function TravelNoticeEditor({
       note: notice?.note ?? '',
     },
   });
+  // The calendar is tall, so an invalid field may be out of view when Save is pressed.
+  const hasErrors = Object.keys(formState.errors).length > 0;
   const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
 
   function closeCancelledNotice(): void {
@@ -78,12 +81,19 @@ export function TravelNoticeEditor({
         ) : null
       }
       footer={
-        <Button
-          label={t('form.save')}
-          loading={isPending}
-          disabled={!isEditable}
-          onPress={() => void submitForm()}
-        />
+        <>
+          {hasErrors ? (
+            <Text variant="footnote" tone="danger" className="text-center">
+              {t('form.hasErrors')}
+            </Text>
+          ) : null}
+          <Button
+            label={t('form.save')}
+            loading={isPending}
+            disabled={!isEditable}
+            onPress={() => void submitForm()}
+          />
+        </>
       }
     >
       {isClosed ? <ClosedCardNotice /> : null}

@@ -65,7 +65,7 @@ export default {
     confirm: 'Share my location',
     points: {
       rounded: {
-        title: 'Rounded to about 1 km',
+        title: 'Rounded to about 1 km',
         message: 'Your exact position never leaves this phone.',
       },
       deleted: {
@@ -101,11 +101,12 @@ export default {
     unused: 'Not used in 90 days',
     allowed: 'Allowed',
     blocked: 'Blocked',
+    blockedUsage: 'Blocked · {{purchaseCount}} in 90 days',
     footnote: 'The type is the merchant’s, not the item’s: a snack at a gas station counts as gas.',
   },
   subscriptions: {
     declined: 'Will decline {{charges}}.',
-    charge: '{{merchant}} ({{amount}}, due {{date}})',
+    charge: '{{merchant}} ({{amount}}, {{date}})',
     others_one: '{{count}} other subscription',
     others_other: '{{count}} other subscriptions',
   },

@@ -43,8 +43,8 @@ export default {
     period: 'Period',
     periodHints: {
       perTxn: 'Each purchase is checked on its own.',
-      daily: 'Resets at midnight. Today’s purchases already count.',
-      monthly: 'Resets on the 1st. This month’s purchases already count.',
+      daily: 'Counts from midnight, earlier purchases included.',
+      monthly: 'Counts from the 1st, earlier purchases included.',
     },
     amount: 'Amount',
     save: 'Save limit',

@@ -13,7 +13,7 @@ export default {
     active: '{{place}}, until {{date}}',
   },
   groups: { cardholder: 'Your trips', issuer: 'Filed for you', past: 'Past' },
-  issuerFootnote: 'To change a notice that we filed, call us.',
+  issuerFootnote: 'Call us to change these notices.',
   filedByIssuer: 'Filed by us',
   statuses: { scheduled: 'Scheduled', active: 'Active', ended: 'Ended', cancelled: 'Cancelled' },
   dayCount_one: '{{count}} day',
@@ -52,6 +52,7 @@ export default {
     note: 'Note (optional)',
     noteHint: 'Up to {{max}} characters.',
     noteTooLong: 'Shorten the note to {{max}} characters.',
+    hasErrors: 'Not saved yet. Check the fields above.',
     save: 'Save notice',
   },
   cancellation: {
@@ -69,7 +70,7 @@ export default {
     footnote:
       'We tried typical purchases against your controls and limits. Your balance isn’t checked.',
     approved: 'Will work',
-    declined: 'Would be declined: {{reason}}.',
+    declined: 'Would be declined: {{reason}}',
     samples: {
       hotel: 'Hotel, {{amount}}',
       meal: 'Meal, {{amount}}',

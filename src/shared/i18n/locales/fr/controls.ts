@@ -61,8 +61,8 @@ export default {
     },
   },
   consent: {
-    title: 'Partager la position de ce téléphone ?',
-    message: 'Nous la comparons au lieu de chaque achat, et refusons ceux faits loin de vous.',
+    title: 'Partager votre position ?',
+    message: 'Elle sert à refuser les achats faits loin de ce téléphone.',
     confirm: 'Partager ma position',
     points: {
       rounded: {
@@ -102,12 +102,13 @@ export default {
     unused: 'Rien en 90 jours',
     allowed: 'Autorisé',
     blocked: 'Bloqué',
+    blockedUsage: 'Bloqué · {{purchaseCount}} en 90 jours',
     footnote:
       'C’est le type du commerce qui compte, pas l’article : un en-cas en station-service relève du carburant.',
   },
   subscriptions: {
     declined: 'Refusera {{charges}}.',
-    charge: '{{merchant}} ({{amount}}, le {{date}})',
+    charge: '{{merchant}} ({{amount}}, {{date}})',
     others_one: '{{count}} autre abonnement',
     others_other: '{{count}} autres abonnements',
   },

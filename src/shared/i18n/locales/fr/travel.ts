@@ -13,7 +13,7 @@ export default {
     active: '{{place}}, jusqu’au {{date}}',
   },
   groups: { cardholder: 'Vos voyages', issuer: 'Déposés pour vous', past: 'Passés' },
-  issuerFootnote: 'Pour modifier un avis que nous avons déposé, appelez-nous.',
+  issuerFootnote: 'Appelez-nous pour modifier ces avis.',
   filedByIssuer: 'Déposé par nous',
   statuses: { scheduled: 'Prévu', active: 'En cours', ended: 'Terminé', cancelled: 'Annulé' },
   dayCount_one: '{{count}} jour',
@@ -52,6 +52,7 @@ export default {
     note: 'Note (facultative)',
     noteHint: '{{max}} caractères au plus.',
     noteTooLong: 'Réduisez la note à {{max}} caractères.',
+    hasErrors: 'Non enregistré. Vérifiez les champs ci-dessus.',
     save: 'Enregistrer l’avis',
   },
   cancellation: {
@@ -69,7 +70,7 @@ export default {
     footnote:
       'Nous avons soumis des achats courants à vos contrôles et plafonds. Le solde n’est pas vérifié.',
     approved: 'Accepté',
-    declined: 'Serait refusé : {{reason}}.',
+    declined: 'Serait refusé : {{reason}}',
     samples: {
       hotel: 'Hôtel, {{amount}}',
       meal: 'Repas, {{amount}}',
