@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../support/actions';
+import { disableLiveUpdates } from '../support/idle-web-socket';
 import { renderApp } from '../support/render-app';
 import { postSubscription } from '../support/subscriptions';
 import { getInstantDaysAgo } from '../support/transactions';
@@ -52,7 +53,7 @@ test('a long overdue series is listed as inactive', async () => {
   await openSubscription(-40);
 
   expect(await screen.findByRole('heading', { name: 'Inactive' })).toBeOnTheScreen();
-  expect(screen.queryByRole('heading', { name: 'Coming up' })).toBeNull();
+  expect(screen.queryByRole('heading', { name: 'Coming up' })).not.toBeOnTheScreen();
 });
 
 test('a merchant that only holds the card is listed with its last charge', async () => {
@@ -71,7 +72,9 @@ test('ignoring hides a merchant and says that its charges continue, until undone
   await pressButton(STREAMLINE_ROW);
   await pressButton(/^Ignore/);
   await screen.findByText('Streamline is hidden. Its charges continue.');
-  await waitFor(() => expect(screen.queryByRole('button', { name: STREAMLINE_ROW })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: STREAMLINE_ROW })).not.toBeOnTheScreen(),
+  );
   await pressButton('Undo');
 
   expect(await screen.findByRole('button', { name: STREAMLINE_ROW })).toBeOnTheScreen();
@@ -117,7 +120,7 @@ test('a blocked merchant moves out of the upcoming charges', async () => {
   await pressButton('Block merchant');
 
   expect(await screen.findByText('Blocked', { includeHiddenElements: true })).toBeOnTheScreen();
-  expect(screen.queryByText('Coming up', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText('Coming up', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 test('a merchant’s charges open as a list with their total', async () => {
@@ -138,7 +141,10 @@ test('a card without recurring payments says what will appear', async () => {
 test('a failed load can be retried', async () => {
   await renderApp({
     ...(await createAccount()),
-    prepare: ({ network }) => network.failNextRequest('GET /recurring'),
+    prepare(app) {
+      disableLiveUpdates(app);
+      app.network.failNextRequest('GET /recurring');
+    },
   });
 
   await pressButton('Try again');

@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as WebBrowser from 'expo-web-browser';
 
 import { pressButton } from '../support/actions';
+import { disableLiveUpdates } from '../support/idle-web-socket';
 import { renderApp } from '../support/render-app';
 import { findTransactionRow, GAS_STATION, queryTransactionRow } from '../support/transactions';
 import { connectToServer } from '../support/worker-server';
@@ -42,7 +43,7 @@ test('without coordinates or a logo, it shows the city and no image', async () =
   await openPurchase({ merchant: { lat: null, lng: null } });
 
   expect(screen.getByText('Portland, OR')).toBeOnTheScreen();
-  expect(screen.queryByRole('img')).toBeNull();
+  expect(screen.queryByRole('img')).not.toBeOnTheScreen();
 });
 
 test('a build without maps shows the city', async () => {
@@ -52,14 +53,14 @@ test('a build without maps shows the city', async () => {
   });
 
   expect(await screen.findByText('Portland, OR')).toBeOnTheScreen();
-  expect(screen.queryByRole('img')).toBeNull();
+  expect(screen.queryByRole('img')).not.toBeOnTheScreen();
 });
 
 test('an online purchase gets no pin at the seller’s office', async () => {
   await openPurchase({ channel: 'online' });
 
   expect(screen.getByText('Seller based in Portland, OR')).toBeOnTheScreen();
-  expect(screen.queryByRole('img')).toBeNull();
+  expect(screen.queryByRole('img')).not.toBeOnTheScreen();
 });
 
 test('a foreign purchase shows its country and original amount', async () => {
@@ -89,7 +90,7 @@ test('the merchant’s purchases open as a filtered list', async () => {
   await pressButton('Purchases at this merchant');
 
   expect(await findTransactionRow('Basalt Coffee')).toBeOnTheScreen();
-  expect(queryTransactionRow('Ridgeline Fuel')).toBeNull();
+  expect(queryTransactionRow('Ridgeline Fuel')).not.toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Remove Basalt Coffee' })).toBeOnTheScreen();
 });
 
@@ -109,7 +110,10 @@ test('offline, a listed transaction opens with what the list knows', async () =>
 test('a failed load can be retried', async () => {
   await renderApp({
     ...(await createPurchase()),
-    prepare: ({ network }) => network.failNextRequest('GET /transactions/*'),
+    prepare(app) {
+      disableLiveUpdates(app);
+      app.network.failNextRequest('GET /transactions/*');
+    },
   });
 
   await pressButton('Try again');

@@ -1,11 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { CACHE_STORAGE_KEY } from '@/shared/api/query-persistence';
-
 import { pressButton } from '../support/actions';
+import { disableLiveUpdates } from '../support/idle-web-socket';
 import { renderApp } from '../support/render-app';
+import { waitForStoredCache } from '../support/stored-cache';
 import {
   findTransactionRow,
   GAS_STATION,
@@ -26,9 +25,9 @@ async function openTwoPages() {
   for (let index = 0; index < PAGE_SIZE; index += 1) {
     await server.postPurchase(card, { occurredAt, amountCents: 100 });
   }
-  const app = await renderApp({ session, link: 'transactions' });
+  const app = await renderApp({ session, link: 'transactions', prepare: disableLiveUpdates });
   await screen.findByRole('heading', { name: 'Today' });
-  return app;
+  return { server, card, ...app };
 }
 
 test('a day that spans two pages has its whole total before the second page loads', async () => {
@@ -47,7 +46,7 @@ test('scrolling to the end loads the next page', async () => {
 
 test('a failed next page can be retried', async () => {
   const { network } = await openTwoPages();
-  network.failNextRequest('GET /transactions?cursor=*');
+  network.failNextRequest('GET /transactions');
 
   scrollTransactionList(FIRST_PAGE_END_OFFSET);
   await pressButton('Try again');
@@ -55,22 +54,23 @@ test('a failed next page can be retried', async () => {
   expect(await findTransactionRow('Ridgeline Fuel')).toBeOnTheScreen();
 });
 
-test('pulling down requests the list again', async () => {
-  const { network } = await openTwoPages();
-  const requestCount = network.getRequests('GET /transactions').length;
+test('pulling down shows a new purchase and reloads the first page alone', async () => {
+  const { server, card, network } = await openTwoPages();
+  scrollTransactionList(FIRST_PAGE_END_OFFSET);
+  await findTransactionRow('Ridgeline Fuel');
+  scrollTransactionList(0);
+  await server.postPurchase(card, { merchant: { id: 'mer_market', name: 'FERNHILL MARKET' } });
 
   act(() => screen.getByTestId('transaction-list').findByType(RefreshControl).props.onRefresh());
 
-  await waitFor(() =>
-    expect(network.getRequests('GET /transactions').length).toBeGreaterThan(requestCount),
-  );
+  expect(await findTransactionRow('Fernhill Market')).toBeOnTheScreen();
+  const requests = network.getRequests('GET /transactions');
+  expect(requests.filter(({ url }) => url.includes('cursor='))).toHaveLength(1);
 });
 
 test('after a cold start offline, the first page opens from the cache', async () => {
   const { network, restartApp } = await openTwoPages();
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem(CACHE_STORAGE_KEY)).toContain('["transactions","list"'),
-  );
+  await waitForStoredCache('["transactions","list"');
   network.goOffline();
 
   await restartApp('transactions');

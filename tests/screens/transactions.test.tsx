@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, pressControl, typeText } from '../support/actions';
+import { pressButton, pressControl, pressSheetButton, typeText } from '../support/actions';
+import { disableLiveUpdates } from '../support/idle-web-socket';
 import { renderApp } from '../support/render-app';
 import {
   findTransactionRow,
@@ -21,13 +22,17 @@ async function createHistory() {
 
 async function openHistory() {
   const history = await createHistory();
-  const app = await renderApp({ session: history.session, link: 'transactions' });
+  const app = await renderApp({
+    session: history.session,
+    link: 'transactions',
+    prepare: disableLiveUpdates,
+  });
   await findTransactionRow('Basalt Coffee');
   return { ...history, ...app };
 }
 
 function waitForRowRemoval(merchantName: string) {
-  return waitFor(() => expect(queryTransactionRow(merchantName)).toBeNull());
+  return waitFor(() => expect(queryTransactionRow(merchantName)).not.toBeOnTheScreen());
 }
 
 test('a day header totals its pending and posted purchases, less refunds', async () => {
@@ -84,7 +89,7 @@ test.each([
   await openHistory();
 
   await pressButton(group);
-  await pressButton(new RegExp(`^${option}$`));
+  await pressSheetButton(option);
   await pressButton('Done');
   await waitForRowRemoval('Basalt Coffee');
   expect(await findTransactionRow('Ridgeline Fuel')).toBeOnTheScreen();
@@ -115,7 +120,7 @@ test('a filtered list shows its spend, with the pending amount apart', async () 
   await pressButton('Last 90 days');
 
   expect(await screen.findByText('Plus $48.00 pending')).toBeOnTheScreen();
-  expect(screen.getByText('Total spent').parent?.parent?.parent).toHaveTextContent(/\$7\.25/);
+  expect(screen.getByTestId('filter-totals')).toHaveTextContent(/^Total spent\$7\.25/);
 });
 
 test('the card selector shows one card alone', async () => {
@@ -147,7 +152,7 @@ test('a card without transactions says so', async () => {
 
 test('a failed search can be retried', async () => {
   const { network } = await openHistory();
-  network.failNextRequest('GET /transactions?search=ridge');
+  network.failNextRequest('GET /transactions');
 
   await typeText('Search merchants', 'ridge');
   await pressButton('Try again');
@@ -171,5 +176,5 @@ test('offline, a new search does not pass the previous rows off as its result', 
   await typeText('Search merchants', 'ridge');
 
   expect(await screen.findByText('Not available offline')).toBeOnTheScreen();
-  expect(queryTransactionRow('Basalt Coffee')).toBeNull();
+  expect(queryTransactionRow('Basalt Coffee')).not.toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useErrorMessage } from '@/shared/api/error-message';
+import { useErrorToast } from '@/shared/api/use-error-toast';
 import { useTheme } from '@/shared/theme/use-theme';
 import { IconCircle } from '@/shared/ui/icon-circle';
 import { ListRow } from '@/shared/ui/list-row';
@@ -20,29 +20,24 @@ interface IgnoreMerchantRowProps {
 export function IgnoreMerchantRow({ item, onSaved }: IgnoreMerchantRowProps): ReactElement {
   const { t } = useTranslation(['recurring', 'common']);
   const { colors } = useTheme();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isOnline = useIsOnline();
   const { mutateAsync, isPending } = useUpdateRecurringMerchant();
   const { cardId, merchantId, merchant } = item;
 
   // `mutateAsync` also settles for the undo, which runs after this row has unmounted.
-  async function saveIgnored(ignored: boolean): Promise<boolean> {
-    try {
-      await mutateAsync({ cardId, merchantId, ignored });
-      return true;
-    } catch (error) {
-      showToast({ type: 'error', message: getErrorMessage(error) });
-      return false;
-    }
-  }
+  const saveIgnored = (ignored: boolean): Promise<unknown> =>
+    mutateAsync({ cardId, merchantId, ignored });
 
-  async function toggleIgnored(): Promise<void> {
-    if (!(await saveIgnored(!item.ignored))) return;
+  function reportSaved(): void {
     onSaved();
     showToast({
       type: 'success',
       message: t(item.ignored ? 'unignore.done' : 'ignore.done', { name: merchant.name }),
-      action: { label: t('common:actions.undo'), onPress: () => void saveIgnored(item.ignored) },
+      action: {
+        label: t('common:actions.undo'),
+        onPress: () => void saveIgnored(item.ignored).catch(showErrorToast),
+      },
     });
   }
 
@@ -54,7 +49,7 @@ export function IgnoreMerchantRow({ item, onSaved }: IgnoreMerchantRowProps): Re
       subtitle={t(`${action}.subtitle`)}
       trailing={isPending ? <ActivityIndicator aria-hidden color={colors.muted} /> : null}
       disabled={!isOnline || isPending}
-      onPress={() => void toggleIgnored()}
+      onPress={() => void saveIgnored(!item.ignored).then(reportSaved, showErrorToast)}
     />
   );
 }

@@ -21,7 +21,7 @@ export function FilterTotals({ filter }: { filter: TransactionFilter }): ReactEl
 
   return (
     <GradientTile className="mt-3 px-5 py-4">
-      <View accessible className="gap-1">
+      <View accessible testID="filter-totals" className="gap-1">
         <Text variant="overline">{t(isPendingOnly ? 'totals.pending' : 'totals.spent')}</Text>
         {totals ? (
           <Money
