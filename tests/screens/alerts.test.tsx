@@ -35,7 +35,7 @@ test('an opened alert is no longer unread', async () => {
   await screen.findByRole('heading', { name: 'Purchase declined' });
   await pressButton('Back');
 
-  expect(await screen.findByRole('button', { name: /^Purchase declined/ })).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Purchase declined, /)).toBeOnTheScreen();
   expect(screen.getAllByRole('button', UNREAD_ROW).length).toBe(1);
 });
 

@@ -6,7 +6,6 @@ import { joinDetails } from '@/shared/format/text';
 import { Button } from '@/shared/ui/button';
 import { Notice } from '@/shared/ui/notice';
 import { SupportCallButton } from '@/shared/ui/support-call-button';
-
 import { useViolationText } from '@/shared/violations/use-violation-text';
 
 import type { Alert } from './alert-queries';

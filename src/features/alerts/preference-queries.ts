@@ -2,8 +2,8 @@ import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tan
 
 import { type Schemas, unwrapResponse } from '@/shared/api/api-client';
 import { useApi } from '@/shared/api/api-context';
-import { useErrorToast } from '@/shared/api/use-error-toast';
 import { queryKeys } from '@/shared/api/query-keys';
+import { useErrorToast } from '@/shared/api/use-error-toast';
 
 export type AlertPreferences = Schemas['AlertPreferences'];
 export type PreferenceChange = Partial<Omit<AlertPreferences, 'suspicious'>>;
