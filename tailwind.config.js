@@ -1,7 +1,7 @@
 const defaultTheme = require('tailwindcss/defaultTheme');
 
 const { toKebabCase } = require('./src/shared/theme/color');
-const { fontFamilies, palettes, radii, typeScale } = require('./src/shared/theme/tokens');
+const { fontFamilies, palettes, radii } = require('./src/shared/theme/tokens');
 
 const REM_PX = 16;
 
@@ -28,10 +28,8 @@ module.exports = {
     spacing: mapValues(defaultTheme.spacing, (value) =>
       value.endsWith('rem') ? `${parseFloat(value) * REM_PX}px` : value,
     ),
-    fontSize: mapValues(typeScale, ({ fontSize, lineHeight }) => [
-      `${fontSize}px`,
-      `${lineHeight}px`,
-    ]),
+    // The Text component sets sizes, together with their font scale caps.
+    fontSize: {},
     // Each weight is its own font family, so `font-semibold` selects a family.
     fontFamily: mapValues(fontFamilies, (family) => [family]),
     fontWeight: {},

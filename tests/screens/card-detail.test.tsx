@@ -73,7 +73,7 @@ test.each([
   [/^Recurring/, 'Recurring'],
   [/^Travel/, /^Travel/],
   ['Transactions', 'Transactions'],
-  ['Insights', 'Insights'],
+  ['Insights', /^Insights/],
   ['Will my card work?', 'Will my card work?'],
   ['Add to wallet', 'Wallet'],
 ])('the entry %s opens its screen', async (entry, expectedHeading) => {

@@ -9,7 +9,7 @@ import { Text, type TextTone } from './text';
 
 const VARIANTS = {
   primary: { className: 'border-accent bg-accent', tone: 'onAccent' },
-  secondary: { className: 'border-border bg-input', tone: 'foreground' },
+  secondary: { className: 'border-foreground/10 bg-foreground/5', tone: 'foreground' },
   destructive: { className: 'border-destructive bg-destructive', tone: 'onDestructive' },
   frozen: { className: 'border-frozen bg-frozen', tone: 'onAccent' },
   text: { className: 'border-transparent', tone: 'accent' },

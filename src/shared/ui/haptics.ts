@@ -2,7 +2,6 @@ import * as Haptics from 'expo-haptics';
 
 const EFFECTS = {
   selection: () => Haptics.selectionAsync(),
-  impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };

@@ -93,3 +93,30 @@ defineScene('card-detail-rename', async ({ page, preview, server }) => {
   await page.getByRole('button', { name: 'Rename card' }).click();
   await expect(page.getByLabel('Nickname')).toBeVisible();
 });
+
+defineScene('card-detail-discard', async ({ page, preview, server }) => {
+  await preview.open(await createBusyAccount(server));
+  await page.getByRole('button', { name: 'Rename card' }).click();
+  await page.getByLabel('Nickname').fill('Groceries');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(2);
+});
+
+defineScene('card-detail-freeze-overdue', async ({ page, preview, server }) => {
+  const { session, card } = await server.createAccount();
+  await server.sendRequest('PUT', '/dev/processor', { isAvailable: false });
+  try {
+    await session.sendRequest('PATCH', `/cards/${card.id}/freeze`, { frozen: true });
+    await server.setClock(new Date(Date.now() + 61_000).toISOString());
+    await preview.open({ session, link: `cards/${card.id}` });
+    await expect(page.getByText('The freeze isn’t confirmed yet').last()).toBeVisible();
+    // A refetch after the processor recovers would remove the notice.
+    await preview.holdRequests('GET /cards');
+  } finally {
+    await server.setClock(null);
+    await server.sendRequest('PUT', '/dev/processor', { isAvailable: true });
+  }
+});
