@@ -78,11 +78,12 @@ test('a cancelled override no longer lets the retry through', async () => {
 });
 
 test('an override whose time is up is offered again', async () => {
-  const { device } = await openGasDecline();
+  const { server, device } = await openGasDecline();
   await pressButton('Allow once');
   await screen.findByText('Allowed once. Try again now.');
 
   device.moveClock(15 * 60 * 1000);
+  await server.setClock(new Date(Date.now()).toISOString());
 
   expect(await screen.findByRole('button', { name: 'Allow once' })).toBeOnTheScreen();
 });
