@@ -87,7 +87,7 @@ function SegmentList<Value extends string>({
             className="min-h-[46px] max-w-full grow items-center justify-center px-3 py-2 active:opacity-60"
           >
             {isSelected && isStacked ? (
-              <View className="absolute inset-1 rounded-xl bg-selected" />
+              <View className="absolute inset-1 rounded-[12px] bg-selected" />
             ) : null}
             <Text
               variant="label"
