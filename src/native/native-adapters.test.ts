@@ -21,6 +21,9 @@ jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('react-native-maps', () => ({}));
 
+// React Native defines this global, and Node 20 does not.
+Object.assign(globalThis, { WebSocket: class {} });
+
 beforeEach(() => jest.clearAllMocks());
 
 it('takes its addresses from the build settings', () => {

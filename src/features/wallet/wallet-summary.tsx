@@ -10,7 +10,7 @@ import type { Tone } from '@/shared/theme/tokens';
 import { IconCircle } from '@/shared/ui/icon-circle';
 import { ListRow } from '@/shared/ui/list-row';
 import { Notice } from '@/shared/ui/notice';
-import { Skeleton } from '@/shared/ui/skeleton';
+import { Skeleton, SkeletonRows } from '@/shared/ui/skeleton';
 import { RowGroup } from '@/shared/ui/surface';
 import { Text } from '@/shared/ui/text';
 import { useAnnouncement } from '@/shared/ui/use-announcement';
@@ -97,11 +97,13 @@ export function WalletSummary(props: WalletSummaryProps): ReactElement {
 
 export function WalletSummarySkeleton(): ReactElement {
   return (
-    <View className="items-center gap-3 pt-3">
-      <Skeleton className="mb-3 h-[204px] w-[252px] rounded-tile" />
-      <Skeleton className="h-5 w-44 rounded-full" />
-      <Skeleton className="h-3 w-64 rounded-full" />
-      <Skeleton className="mt-8 h-48 w-full rounded-card" />
-    </View>
+    <>
+      <View className="items-center gap-3 py-10">
+        <Skeleton className="mb-3 h-[204px] w-[252px] rounded-tile" />
+        <Skeleton className="h-5 w-44 rounded-full" />
+        <Skeleton className="h-3 w-64 rounded-full" />
+      </View>
+      <SkeletonRows />
+    </>
   );
 }
