@@ -46,7 +46,7 @@ export default {
       locationUnverified:
         'We approved this purchase, but couldn’t check that it was near your phone.',
       postedWhileBlocked:
-        'The merchant charged your card without asking, so we couldn’t decline it.',
+        'The merchant charged your card without our approval, which no control can stop.',
       walletAdded: 'Your card was added to a wallet, and can now pay from the device below.',
       near: '{{amount}} was left after this purchase. Spending past the limit is declined.',
       reached: 'This purchase used up the limit. Spending past it is declined.',

@@ -47,7 +47,7 @@ export default {
       locationUnverified:
         'Nous avons accepté cet achat sans pouvoir vérifier qu’il a eu lieu près de votre téléphone.',
       postedWhileBlocked:
-        'Le commerçant a débité votre carte sans demander, et nous n’avons pas pu refuser.',
+        'Le commerçant a débité votre carte sans notre accord, ce qu’aucun contrôle n’empêche.',
       walletAdded:
         'Votre carte a été ajoutée à un portefeuille et peut payer depuis l’appareil ci-dessous.',
       near: 'Il restait {{amount}} après cet achat. Tout dépassement est refusé.',
