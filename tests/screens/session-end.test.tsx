@@ -82,7 +82,7 @@ test('the next user of the phone sees none of the previous user’s cards', asyn
   await pressButton('Not now');
 
   expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /ending in/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /ending in/ })).not.toBeOnTheScreen();
 });
 
 test('a late 401 of the previous session does not end the next one', async () => {

@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter } from 'react-native';
 
 import { LOCK_TIMEOUT_MS } from '@/features/auth/lock-policy';
 import type { BiometricResult } from '@/shared/platform/biometrics';
 
 import { pressButton, typeText } from '../support/actions';
 import type { Device } from '../support/device';
+import { describeOn } from '../support/platform';
 import { renderApp } from '../support/render-app';
 import { waitForStoredCache } from '../support/stored-cache';
 import { connectToServer } from '../support/worker-server';
@@ -59,7 +61,7 @@ describe('locking', () => {
     leaveAndReturn(device, LOCK_TIMEOUT_MS);
 
     expect(screen.getByText(LOCK_MESSAGE)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', CARD_TILE)).toBeNull();
+    expect(screen.queryByRole('button', CARD_TILE)).not.toBeOnTheScreen();
   });
 
   test('4 minutes in the background do not', async () => {
@@ -67,7 +69,7 @@ describe('locking', () => {
 
     leaveAndReturn(device, 4 * 60_000);
 
-    expect(screen.queryByText(LOCK_MESSAGE)).toBeNull();
+    expect(screen.queryByText(LOCK_MESSAGE)).not.toBeOnTheScreen();
   });
 
   test('a clock that moved backwards locks the app', async () => {
@@ -85,7 +87,7 @@ describe('locking', () => {
     device.moveClock(LOCK_TIMEOUT_MS);
     device.setAppState('active');
 
-    expect(screen.queryByText(LOCK_MESSAGE)).toBeNull();
+    expect(screen.queryByText(LOCK_MESSAGE)).not.toBeOnTheScreen();
   });
 
   test('the app switcher gets a cover, which is removed on return', async () => {
@@ -96,7 +98,21 @@ describe('locking', () => {
     expect(adapters.appSwitcherPrivacy.isEnabled).toBe(true);
 
     device.setAppState('active');
-    expect(screen.queryByTestId('privacy-cover')).toBeNull();
+    expect(screen.queryByTestId('privacy-cover')).not.toBeOnTheScreen();
+  });
+});
+
+describeOn('android', 'the back button', () => {
+  test('leaves the app instead of the screen under the lock', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => undefined);
+    const { device } = await openApp('settings/devices');
+    await screen.findByText('This phone');
+    leaveAndReturn(device, LOCK_TIMEOUT_MS);
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(exitApp).toHaveBeenCalledTimes(1);
+    expect(screen.getByText('This phone', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { RESEND_DELAY_MS } from '@/features/auth/resend-code-button';
 
@@ -64,6 +64,18 @@ describe('password step', () => {
 
     expect(screen.getByText(/Try again in 15 minutes/)).toBeOnTheScreen();
     expect(Linking.openURL).toHaveBeenCalledWith('tel:+18005550199');
+  });
+
+  test('the keyboard leaves only the wordmark above the form', async () => {
+    await renderSignIn();
+    const tagline = screen.getByText('Your debit card, under your control.');
+
+    const eventName = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+    act(() =>
+      DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 500, height: 344 } }),
+    );
+
+    expect(tagline).not.toBeOnTheScreen();
   });
 
   test('reports a missing network and succeeds once it is back', async () => {
@@ -132,7 +144,7 @@ describe('code step', () => {
     await renderCodeEntry();
 
     expect(screen.getByText(/Send a new code in \d+ s/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Send a new code' })).not.toBeOnTheScreen();
   });
 
   test('returns to the password step when the challenge has expired', async () => {

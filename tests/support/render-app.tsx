@@ -50,7 +50,7 @@ export async function renderApp({ session, link, prepare }: RenderAppOptions = {
     const { outcome, enrolledType } = adapters.biometrics;
     const isBiometricUnlockEnabled = await AsyncStorage.getItem(BIOMETRIC_UNLOCK_STORAGE_KEY);
     if (isBiometricUnlockEnabled === 'true' && outcome === 'success' && enrolledType !== null) {
-      await waitFor(() => expect(screen.queryByTestId('lock-screen')).toBeNull());
+      await waitFor(() => expect(screen.queryByTestId('lock-screen')).not.toBeOnTheScreen());
     }
   }
 

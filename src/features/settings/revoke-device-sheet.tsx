@@ -3,11 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/shared/api/error-message';
 import { ConfirmationSheet } from '@/shared/ui/confirmation-sheet';
-import { showToast } from '@/shared/ui/toast';
+import { Notice } from '@/shared/ui/notice';
 
 import { type Device, useRevokeDevice } from './device-queries';
 
-type RevokeDeviceSheetProps = { device: Device; onRevoked(): void; onClose(): void };
+type RevokeDeviceSheetProps = {
+  device: Device;
+  onRevoked(deviceName: string): void;
+  onClose(): void;
+};
 
 export function RevokeDeviceSheet({
   device,
@@ -19,17 +23,6 @@ export function RevokeDeviceSheet({
   const revocation = useRevokeDevice();
   const name = device.deviceName ?? t('devices.unnamed');
 
-  // Unlike the callbacks of `mutate`, this reports the outcome after the sheet was closed too.
-  async function revokeDevice(): Promise<void> {
-    try {
-      await revocation.mutateAsync(device.id);
-      showToast({ type: 'success', message: t('devices.revoke.success', { name }) });
-      onRevoked();
-    } catch (error) {
-      showToast({ type: 'error', message: getErrorMessage(error) });
-    }
-  }
-
   return (
     <ConfirmationSheet
       visible
@@ -39,8 +32,12 @@ export function RevokeDeviceSheet({
       message={t('devices.revoke.message')}
       confirmLabel={t('devices.revoke.confirm')}
       loading={revocation.isPending}
-      onConfirm={() => void revokeDevice()}
+      onConfirm={() => revocation.mutate(device.id, { onSuccess: () => onRevoked(name) })}
       onClose={onClose}
-    />
+    >
+      {revocation.isError ? (
+        <Notice tone="danger" message={getErrorMessage(revocation.error)} />
+      ) : null}
+    </ConfirmationSheet>
   );
 }

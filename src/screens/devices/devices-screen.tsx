@@ -7,6 +7,7 @@ import { type Device, useDevices } from '@/features/settings/device-queries';
 import { RevokeDeviceSheet } from '@/features/settings/revoke-device-sheet';
 import { QueryView } from '@/shared/ui/query-view';
 import { StackScreen } from '@/shared/ui/screen';
+import { showToast } from '@/shared/ui/toast';
 
 import { FreezeOfferSheet } from './freeze-offer-sheet';
 
@@ -15,11 +16,15 @@ export function DevicesScreen(): ReactElement {
   const query = useDevices();
   const activeCards = useCards().data?.filter(({ status }) => status === 'active') ?? [];
   const [deviceToRevoke, setDeviceToRevoke] = useState<Device>();
-  const [isFreezeOffered, setIsFreezeOffered] = useState(false);
+  const [revokedDeviceName, setRevokedDeviceName] = useState<string>();
 
-  function handleRevoked(): void {
+  function handleRevoked(name: string): void {
     setDeviceToRevoke(undefined);
-    setIsFreezeOffered(true);
+    if (activeCards.length > 0) {
+      setRevokedDeviceName(name);
+    } else {
+      showToast({ type: 'success', message: t('devices.revoke.success', { name }) });
+    }
   }
 
   return (
@@ -38,8 +43,12 @@ export function DevicesScreen(): ReactElement {
           onClose={() => setDeviceToRevoke(undefined)}
         />
       ) : null}
-      {isFreezeOffered && activeCards.length > 0 ? (
-        <FreezeOfferSheet activeCards={activeCards} onClose={() => setIsFreezeOffered(false)} />
+      {revokedDeviceName ? (
+        <FreezeOfferSheet
+          deviceName={revokedDeviceName}
+          activeCards={activeCards}
+          onClose={() => setRevokedDeviceName(undefined)}
+        />
       ) : null}
     </StackScreen>
   );

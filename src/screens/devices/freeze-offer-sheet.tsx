@@ -13,11 +13,15 @@ import { SupportCallButton } from '@/shared/ui/support-call-button';
 import { RowGroup } from '@/shared/ui/surface';
 import { showToast } from '@/shared/ui/toast';
 
-type FreezeOfferSheetProps = { activeCards: Card[]; onClose(): void };
+type FreezeOfferSheetProps = { deviceName: string; activeCards: Card[]; onClose(): void };
 
 /** Follows a revocation, which does not stop the wallet of a stolen phone from paying. */
-export function FreezeOfferSheet({ activeCards, onClose }: FreezeOfferSheetProps): ReactElement {
-  const { t } = useTranslation('settings');
+export function FreezeOfferSheet({
+  deviceName,
+  activeCards,
+  onClose,
+}: FreezeOfferSheetProps): ReactElement {
+  const { t } = useTranslation(['settings', 'cards']);
   const getErrorMessage = useErrorMessage();
   const { mutateAsync: setCardFrozen } = useSetCardFrozen();
   const freezing = useMutation({
@@ -27,7 +31,6 @@ export function FreezeOfferSheet({ activeCards, onClose }: FreezeOfferSheetProps
       showToast({ type: 'success', message: t('devices.freeze.success', { count }) });
       onClose();
     },
-    onError: () => showToast({ type: 'error', message: t('devices.freeze.failure') }),
   });
 
   return (
@@ -36,7 +39,7 @@ export function FreezeOfferSheet({ activeCards, onClose }: FreezeOfferSheetProps
       icon="snow"
       variant="frozen"
       title={t('devices.freeze.title')}
-      message={t('devices.freeze.message')}
+      message={t('devices.freeze.message', { name: deviceName })}
       confirmLabel={t('devices.freeze.confirm', { count: activeCards.length })}
       cancelLabel={t('devices.freeze.decline')}
       loading={freezing.isPending}
@@ -53,7 +56,11 @@ export function FreezeOfferSheet({ activeCards, onClose }: FreezeOfferSheetProps
         ))}
       </RowGroup>
       {freezing.isError ? (
-        <Notice tone="warning" message={getErrorMessage(freezing.error)}>
+        <Notice
+          tone="danger"
+          title={t('cards:freeze.freezeFailed')}
+          message={getErrorMessage(freezing.error)}
+        >
           <SupportCallButton showNumber size="sm" />
         </Notice>
       ) : null}

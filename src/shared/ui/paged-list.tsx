@@ -20,18 +20,18 @@ function NextPageState({ query }: PagedQuery): ReactElement {
   if (!isOnline) {
     return <Notice icon="cloud-offline" message={t('offline.olderItems')} />;
   }
-  return query.isFetchNextPageError ? (
-    <ErrorState
-      compact
-      error={query.error}
-      isRetrying={query.isFetchingNextPage}
-      onRetry={() => void query.fetchNextPage()}
-    />
-  ) : (
-    <SkeletonGroup>
-      <SkeletonRows rowCount={2} />
-    </SkeletonGroup>
-  );
+  if (query.isFetchNextPageError) {
+    return (
+      <ErrorState
+        compact
+        error={query.error}
+        isRetrying={query.isFetchingNextPage}
+        onRetry={() => void query.fetchNextPage()}
+      />
+    );
+  }
+  const rows = <SkeletonRows rowCount={2} />;
+  return query.isFetchingNextPage ? <SkeletonGroup>{rows}</SkeletonGroup> : rows;
 }
 
 /** A `ScreenList` that loads the next page of `query` near its end, and shows that page's state. */

@@ -47,11 +47,11 @@ export default {
     },
     freeze: {
       title: 'Was it lost or stolen?',
-      message: 'A card in that phone’s wallet can still pay. Freeze your cards until you’re sure.',
+      message:
+        '{{name}} is signed out, but a card in its wallet can still pay. Freeze your cards until you’re sure.',
       confirm_one: 'Freeze my card',
       confirm_other: 'Freeze {{count}} cards',
       decline: 'No, it’s safe',
-      failure: 'We couldn’t confirm the freeze. Try again, or call us.',
       success_one: 'Your card is frozen.',
       success_other: 'Your cards are frozen.',
     },

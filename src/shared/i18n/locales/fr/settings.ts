@@ -34,7 +34,7 @@ export default {
     others: 'Autres appareils',
     unnamed: 'Appareil inconnu',
     signedInAt: 'Connexion : {{time}}',
-    lastUsedAt: 'Dernière activité : {{time}}',
+    lastUsedAt: 'Activité : {{time}}',
     noOthersTitle: 'Aucun autre appareil',
     noOthersMessage: 'Seul ce téléphone est connecté à votre compte.',
     footnote: 'Un appareil perdu ou inconnu ? Déconnectez-le, puis changez votre mot de passe.',
@@ -48,11 +48,10 @@ export default {
     freeze: {
       title: 'Perdu ou volé ?',
       message:
-        'Une carte du portefeuille de ce téléphone peut encore payer. Dans le doute, gelez vos cartes.',
+        'L’appareil {{name}} est déconnecté, mais une carte de son portefeuille peut encore payer. Dans le doute, gelez vos cartes.',
       confirm_one: 'Geler ma carte',
       confirm_other: 'Geler {{count}} cartes',
       decline: 'Non, il est en lieu sûr',
-      failure: 'Le gel n’a pas pu être confirmé. Réessayez ou appelez-nous.',
       success_one: 'Votre carte est gelée.',
       success_other: 'Vos cartes sont gelées.',
     },
