@@ -25,8 +25,11 @@ def _check_date(value: date) -> date:
 
 
 def _convert_to_utc(value: datetime) -> datetime:
+    # Before, since the conversion can overflow; after, since a stored value is validated again.
     _check_year(value.year)
-    return value.astimezone(UTC)
+    utc_value = value.astimezone(UTC)
+    _check_year(utc_value.year)
+    return utc_value
 
 
 CalendarDate = Annotated[date, AfterValidator(_check_date)]
