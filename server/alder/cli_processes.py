@@ -34,11 +34,11 @@ def serve_api(
     ] = 1,
 ) -> None:
     """Serve the API until SIGTERM or SIGINT."""
+    if processes > 1 and load_broker_settings().broker_url is None:
+        raise SystemExit(f"--processes={processes} needs ALDER_BROKER_URL.")
     configure_production_logging()
     with ExitStack() as stack:
         if processes > 1:
-            if load_broker_settings().broker_url is None:
-                raise SystemExit(f"--processes={processes} needs ALDER_BROKER_URL.")
             # Uvicorn would restart a process with invalid settings forever.
             check_celery_installed()
             create_production_context().database.close()

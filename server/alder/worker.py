@@ -22,7 +22,11 @@ def run_worker(broker_url: str, *, queues: Sequence[str], thread_count: int) -> 
     context = create_production_context()
     executor = create_job_executor(context)
     celery_app = create_celery_app(broker_url, prefix=context.settings.broker_prefix)
-    celery_app.task(name=TASK_NAME)(lambda job_id: executor.run_job(job_id))
+
+    def run_job(job_id: str) -> None:
+        executor.run_job(job_id)
+
+    celery_app.task(run_job, name=TASK_NAME)
     signals.setup_logging.connect(_keep_logging_configuration)
 
     # Handlers enqueue jobs and emit live events too.

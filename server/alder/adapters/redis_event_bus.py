@@ -78,7 +78,7 @@ class RedisEventBus:
                         if message := pubsub.get_message(timeout=STOP_CHECK_INTERVAL_SECONDS):
                             self._deliver_message(message["data"], listener)
             except RedisError as error:
-                if not is_failing:
+                if not is_failing and not self._stopped.is_set():
                     logger.warning("event_bus_disconnected", error=repr(error))
                 is_failing = True
                 self._stopped.wait(RECONNECT_DELAY_SECONDS)
