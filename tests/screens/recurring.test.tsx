@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../support/actions';
+import { findCardTile } from '../support/cards';
 import { disableLiveUpdates } from '../support/idle-web-socket';
 import { renderApp } from '../support/render-app';
 import { postSubscription } from '../support/subscriptions';
@@ -139,13 +140,19 @@ test('a card without recurring payments says what will appear', async () => {
 });
 
 test('a failed load can be retried', async () => {
-  await renderApp({
-    ...(await createAccount()),
+  const { session, card, link } = await createAccount();
+  const { network, device } = await renderApp({
+    session,
     prepare(app) {
       disableLiveUpdates(app);
+      // Cards loads the same data, for its freeze dialog.
       app.network.failNextRequest('GET /recurring');
     },
   });
+  await findCardTile(card);
+  await waitFor(() => expect(network.getRequests('GET /recurring')).toHaveLength(1));
+  network.failNextRequest('GET /recurring');
+  device.openLink(link);
 
   await pressButton('Try again');
 

@@ -59,7 +59,7 @@ test('a build without maps shows the city', async () => {
 test('an online purchase gets no pin at the seller’s office', async () => {
   await openPurchase({ channel: 'online' });
 
-  expect(screen.getByText('Seller based in Portland, OR')).toBeOnTheScreen();
+  expect(screen.getByText('Seller’s location: Portland, OR')).toBeOnTheScreen();
   expect(screen.queryByRole('img')).not.toBeOnTheScreen();
 });
 

@@ -21,7 +21,7 @@ export function RecurringTotal({ overview }: { overview: RecurringOverview }): R
         <Money variant="display" cents={overview.monthlyTotalCents} />
         <Text variant="footnote">
           {joinDetails(
-            t('subscriptions', { count: subscriptionCount }),
+            subscriptionCount > 0 && t('subscriptions', { count: subscriptionCount }),
             merchantCount > 0 && t('storingMerchants', { count: merchantCount }),
           )}
         </Text>

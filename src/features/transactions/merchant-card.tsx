@@ -55,7 +55,7 @@ export function MerchantCard({ transaction }: { transaction: TransactionDetail }
         <ListRow
           leading={<IconCircle icon="location" tone="muted" size="sm" />}
           title={address ?? locality}
-          subtitle={address ? locality : undefined}
+          subtitle={address ? locality : !city && t('detail.noLocation')}
         />
       )}
       {phoneNumber ? (

@@ -6,11 +6,11 @@ import { addDays } from '@/shared/format/calendar-date';
 import { AdaptersContext } from '@/shared/platform/adapters';
 import { ThemeProvider } from '@/shared/theme/theme-provider';
 
-import { createFakeAdapters } from '../../../dev/fakes/fake-adapters';
-import { findTransactionRow, scrollTransactionList } from '../../../tests/support/transactions';
 import { buildListEntries } from './list-entries';
 import { TransactionList } from './transaction-list';
 import type { Transaction, TransactionListQuery, TransactionPage } from './transaction-queries';
+import { createFakeAdapters } from '../../../dev/fakes/fake-adapters';
+import { findTransactionRow, scrollTransactionList } from '../../../tests/support/transactions';
 
 const PAGE_SIZE = 50;
 const TRANSACTIONS_PER_DAY = 8;

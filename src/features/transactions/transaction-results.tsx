@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { hashKey, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,6 +35,7 @@ export function TransactionResults({
   onClearFilter,
 }: TransactionResultsProps): ReactElement {
   const { t } = useTranslation('transactions');
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { search, status } = filter;
   const isFiltered = Boolean(search) || countFilters(filter) > 0;
@@ -54,7 +56,16 @@ export function TransactionResults({
       action={{ label: t('noMatches.action'), variant: 'secondary', onPress: onClearFilter }}
     />
   ) : (
-    <EmptyState icon="receipt" title={t('empty.title')} message={t('empty.message')} />
+    <EmptyState
+      icon="receipt"
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={{
+        label: t('empty.action'),
+        variant: 'secondary',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Cards' }, { pop: true }),
+      }}
+    />
   );
 
   const view = (

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { joinDetails } from '@/shared/format/text';
 import { useFormatters } from '@/shared/format/use-formatters';
 import { Icon } from '@/shared/ui/icon';
-import { ListRow } from '@/shared/ui/list-row';
+import { PRESSABLE_ROW_CLASS } from '@/shared/ui/list-row';
 import { MerchantAvatar } from '@/shared/ui/merchant-avatar';
 import { Text } from '@/shared/ui/text';
+import { useStackedLayout } from '@/shared/ui/use-stacked-layout';
 
 import { TransactionAmount } from './transaction-amount';
 import type { Transaction } from './transaction-queries';
@@ -26,7 +27,10 @@ function useSubtitle({ transaction, showDate }: TransactionRowProps): string {
   const category = t(`common:categories.${transaction.category}`);
 
   if (status === 'declined') {
-    return joinDetails(t('status.declined'), t(`declineReasons.${declineReason ?? 'other'}`));
+    return joinDetails(
+      t('status.declined'),
+      t(`declineReasons.${declineReason ?? 'other'}`, { category }),
+    );
   }
   const kind = transaction.transactionType === 'refund' ? t('refund') : category;
   if (showDate) {
@@ -46,6 +50,9 @@ export const TransactionRow = memo(function TransactionRow(
   const { formatMoney } = useFormatters();
   const navigation = useNavigation();
   const subtitle = useSubtitle(props);
+  const isStacked = useStackedLayout();
+  const lineClass = isStacked ? '' : 'flex-row justify-between gap-3';
+  const isDeclined = status === 'declined';
   const statusNote = status === 'pending' || status === 'reversed' ? t(`status.${status}`) : null;
   const spokenParts = [
     merchant.name,
@@ -56,32 +63,31 @@ export const TransactionRow = memo(function TransactionRow(
   ];
 
   return (
-    <ListRow
-      title={merchant.name}
-      subtitle={
-        <View className="flex-row items-center gap-1">
-          {isRecurring && status !== 'declined' ? (
-            <Icon name="repeat" size={14} tone="muted" />
-          ) : null}
-          <Text
-            variant="footnote"
-            tone={status === 'declined' ? 'danger' : 'muted'}
-            className="shrink"
-          >
-            {subtitle}
-          </Text>
-        </View>
-      }
-      leading={<MerchantAvatar logoUrl={merchant.logoUrl} category={category} />}
-      value={
-        <>
-          <TransactionAmount transaction={transaction} />
-          {statusNote ? <Text variant="footnote">{statusNote}</Text> : null}
-        </>
-      }
-      trailing={null}
+    <Pressable
+      role="button"
       accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('TransactionDetail', { transactionId: id, cardId })}
-    />
+      className={PRESSABLE_ROW_CLASS}
+    >
+      {isStacked ? null : <MerchantAvatar logoUrl={merchant.logoUrl} category={category} />}
+      {/* Two lines rather than two columns, so that the subtitle can run below the amount. */}
+      <View className="flex-1">
+        <View className={lineClass}>
+          <Text variant="headline" numberOfLines={isStacked ? undefined : 2} className="shrink">
+            {merchant.name}
+          </Text>
+          <TransactionAmount transaction={transaction} />
+        </View>
+        <View className={lineClass}>
+          <View className="shrink flex-row items-center gap-1">
+            {isRecurring && !isDeclined ? <Icon name="repeat" size={14} tone="muted" /> : null}
+            <Text variant="footnote" tone={isDeclined ? 'danger' : 'muted'} className="shrink">
+              {subtitle}
+            </Text>
+          </View>
+          {statusNote ? <Text variant="footnote">{statusNote}</Text> : null}
+        </View>
+      </View>
+    </Pressable>
   );
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeclineExplanation } from '@/features/card-check/decline-explanation';
 import { DisputeRow } from '@/features/alerts/dispute-row';
+import { DeclineExplanation } from '@/features/card-check/decline-explanation';
 import { useCards } from '@/features/cards/card-queries';
 import { BlockMerchantRow } from '@/features/controls/block-merchant-row';
 import { MerchantCard } from '@/features/transactions/merchant-card';

@@ -13,7 +13,7 @@ export default {
     merchant: 'Merchant blocked',
     channel: 'Online or abroad is off',
     location: 'Outside your area',
-    category: 'Merchant type blocked',
+    category: '{{category}} blocked',
     limit: 'Over your limit',
     other: 'By your card issuer',
   },
@@ -40,7 +40,8 @@ export default {
   },
   empty: {
     title: 'No transactions yet',
-    message: 'Purchases show up here the moment you pay.',
+    message: 'Pay with a linked card, and the purchase shows up here right away.',
+    action: 'See your cards',
   },
   noMatches: {
     title: 'No matches',
@@ -52,7 +53,8 @@ export default {
     logo: '{{name}} logo',
     map: 'Map showing {{name}} in {{locality}}',
     onlinePurchase: 'Online purchase',
-    sellerLocation: 'Seller based in {{locality}}',
+    sellerLocation: 'Seller’s location: {{locality}}',
+    noLocation: 'The merchant gave no address.',
     call: 'Call {{phoneNumber}}',
     openWebsite: 'Open {{host}}',
     websiteFailed: 'We couldn’t open {{url}}.',

@@ -13,7 +13,7 @@ export default {
     merchant: 'Commerçant bloqué',
     channel: 'En ligne ou étranger désactivé',
     location: 'Hors de votre zone',
-    category: 'Catégorie bloquée',
+    category: 'Blocage\u00A0: {{category}}',
     limit: 'Plafond dépassé',
     other: 'Par l’émetteur de la carte',
   },
@@ -40,7 +40,8 @@ export default {
   },
   empty: {
     title: 'Aucune opération',
-    message: 'Vos achats s’affichent ici dès que vous payez.',
+    message: 'Payez avec une carte associée, et l’achat s’affiche aussitôt ici.',
+    action: 'Voir vos cartes',
   },
   noMatches: {
     title: 'Aucun résultat',
@@ -54,6 +55,7 @@ export default {
     map: 'Plan situant {{name}}\u00A0: {{locality}}',
     onlinePurchase: 'Achat en ligne',
     sellerLocation: 'Siège du vendeur\u00A0: {{locality}}',
+    noLocation: 'Le commerçant n’a pas fourni d’adresse.',
     call: 'Appeler le {{phoneNumber}}',
     openWebsite: 'Ouvrir {{host}}',
     websiteFailed: 'Impossible d’ouvrir {{url}}.',
