@@ -8,6 +8,7 @@ from collections.abc import Iterable, Mapping
 from datetime import UTC, datetime
 from typing import Any
 
+from sqlalchemy import Executable
 from sqlalchemy.orm import Session
 
 from alder.core.database import create_upsert
@@ -21,6 +22,7 @@ TOTAL_GROUP_KEY = "total"
 _TABLE = DailySpend.__table__
 _KEY_NAMES = [column.name for column in _TABLE.primary_key]
 _MEASURE_NAMES = [column.name for column in _TABLE.columns if not column.primary_key]
+_upserts_by_dialect: dict[str, Executable] = {}
 
 
 def get_utc_day_start(instant: datetime) -> datetime:
@@ -49,6 +51,18 @@ def _get_measures(row: TransactionRow) -> dict[str, float]:
     }
 
 
+def _get_upsert(session: Session) -> Executable:
+    """Build the statement once, since building it costs more than running it."""
+    dialect_name = session.get_bind().dialect.name
+    if dialect_name not in _upserts_by_dialect:
+        insert = create_upsert(session, DailySpend)
+        _upserts_by_dialect[dialect_name] = insert.on_conflict_do_update(
+            index_elements=_KEY_NAMES,
+            set_={name: _TABLE.c[name] + insert.excluded[name] for name in _MEASURE_NAMES},
+        )
+    return _upserts_by_dialect[dialect_name]
+
+
 def update_daily_spend(
     session: Session, *, old_rows: Iterable[TransactionRow], new_rows: Iterable[TransactionRow]
 ) -> None:
@@ -69,11 +83,7 @@ def update_daily_spend(
     if not deltas:
         return
 
-    insert = create_upsert(session, DailySpend)
     session.connection().execute(
-        insert.on_conflict_do_update(
-            index_elements=_KEY_NAMES,
-            set_={name: _TABLE.c[name] + insert.excluded[name] for name in _MEASURE_NAMES},
-        ),
+        _get_upsert(session),
         [dict(zip(_KEY_NAMES, key, strict=True)) | delta for key, delta in deltas.items()],
     )
