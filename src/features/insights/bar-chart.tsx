@@ -37,10 +37,11 @@ interface BarProps {
 
 function Bar({ index, barCount, height, color }: BarProps): ReactElement {
   const animatedHeight = useAnimatedProgress(Math.max(height, MIN_BAR_HEIGHT));
-  const animatedProps = useAnimatedProps(() => ({
-    y: PLOT_HEIGHT - animatedHeight.get(),
-    height: animatedHeight.get(),
-  }));
+  const animatedProps = useAnimatedProps(() => {
+    // A late first frame makes the easing undershoot, and SVG refuses a negative height.
+    const currentHeight = Math.max(animatedHeight.get(), 0);
+    return { y: PLOT_HEIGHT - currentHeight, height: currentHeight };
+  });
   const columnPercent = 100 / barCount;
   return (
     <AnimatedRect

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '@/shared/format/use-formatters';
 import type { Category } from '@/shared/theme/categories';
 import { useTheme } from '@/shared/theme/use-theme';
 import { CategoryIcon } from '@/shared/ui/category-icon';
 import { RowGroup } from '@/shared/ui/surface';
-import { useStackedLayout } from '@/shared/ui/use-stacked-layout';
 
 import { DonutChart } from './donut-chart';
 import { DONUT_SIZE, RING_WIDTH } from './donut-geometry';
@@ -19,8 +18,8 @@ import { useDrillDown } from './use-drill-down';
 import type { Insights, InsightsState } from './use-insights';
 
 const MIN_SHARE = 0.01;
-/** The window width, divided by the font scale, under which the total overflows the hole. */
-const MIN_WIDTH_FOR_CENTERED_TOTAL = 315;
+/** Above this font scale, the total overflows the donut's hole. */
+const MAX_FONT_SCALE_FOR_CENTERED_TOTAL = 1.15;
 
 interface CategoryBreakdownProps {
   state: InsightsState;
@@ -31,8 +30,8 @@ function CategoryBreakdown({ state, insights }: CategoryBreakdownProps): ReactEl
   const { t } = useTranslation(['insights', 'common']);
   const { formatPercent } = useFormatters();
   const { getCategoryColor } = useTheme();
-  const openTransactions = useDrillDown(state.cardId, state.month);
-  const isTotalAbove = useStackedLayout(MIN_WIDTH_FOR_CENTERED_TOTAL);
+  const openTransactions = useDrillDown(state.cardId, state.monthDates);
+  const isTotalAbove = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_CENTERED_TOTAL;
 
   // A category with a net refund is listed, and has no slice and no share.
   const chartedCents = insights.items.reduce((sum, item) => sum + Math.max(item.amountCents, 0), 0);
@@ -56,8 +55,12 @@ function CategoryBreakdown({ state, insights }: CategoryBreakdownProps): ReactEl
   return (
     <>
       <View className="items-center justify-center gap-3 pb-1">
-        <View className={isTotalAbove ? '' : 'absolute w-[156px]'}>
-          <SpendHeadline insights={insights} />
+        <View className={isTotalAbove ? 'self-stretch' : 'absolute z-10'}>
+          <SpendHeadline
+            insights={insights}
+            layout={isTotalAbove ? 'row' : 'centered'}
+            onPress={() => openTransactions()}
+          />
         </View>
         <DonutChart
           accessibilityLabel={t('category.chart', { shares })}
@@ -69,7 +72,7 @@ function CategoryBreakdown({ state, insights }: CategoryBreakdownProps): ReactEl
           }))}
         />
       </View>
-      <RelatedFigures state={state} insights={insights} />
+      <RelatedFigures cardId={state.cardId} dates={state.monthDates} insights={insights} />
       <RowGroup>
         {rows.map(({ item, category, title, share, onPress }) => (
           <InsightRow

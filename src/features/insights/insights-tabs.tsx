@@ -1,5 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -10,6 +10,7 @@ import {
   useBottomInset,
   useRefreshControl,
 } from '@/shared/ui/use-screen-scroll';
+import { useStackedLayout } from '@/shared/ui/use-stacked-layout';
 
 import { CategoryTab } from './category-tab';
 import { LocationTab } from './location-tab';
@@ -24,17 +25,28 @@ const TABS = [
   { name: 'month', Content: TrendTab },
 ] as const;
 
-function SegmentedTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+interface TabSegmentsProps {
+  name: string;
+  onChange: (name: InsightGrouping) => void;
+}
+
+function TabSegments({ name, onChange }: TabSegmentsProps): ReactElement {
   const { t } = useTranslation('insights');
   return (
+    <SegmentedControl
+      role="tab"
+      accessibilityLabel={t('tabs.label')}
+      segments={TABS.map((tab) => ({ value: tab.name, label: t(`tabs.${tab.name}`) }))}
+      value={name as InsightGrouping}
+      onChange={onChange}
+    />
+  );
+}
+
+function renderPinnedTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  return (
     <View className="px-5 pb-3">
-      <SegmentedControl
-        role="tab"
-        accessibilityLabel={t('tabs.label')}
-        segments={TABS.map(({ name }) => ({ value: name, label: t(`tabs.${name}`) }))}
-        value={state.routeNames[state.index] ?? TABS[0].name}
-        onChange={(name) => navigation.navigate(name)}
-      />
+      <TabSegments name={state.routeNames[state.index]!} onChange={navigation.navigate} />
     </View>
   );
 }
@@ -60,21 +72,31 @@ function TabPage({ bottomInset, onRefresh, children }: TabPageProps): ReactEleme
   );
 }
 
+interface InsightsTabsProps {
+  state: InsightsState;
+  /** Scrolls at the top of each tab. */
+  cardSelector?: ReactNode;
+}
+
 /** The body of a screen with `scrollable={false}`. */
-export function InsightsTabs({ state }: { state: InsightsState }): ReactElement {
+export function InsightsTabs({ state, cardSelector }: InsightsTabsProps): ReactElement {
   // Read here: inside the navigator, the hook would take its bar for one at the bottom.
   const bottomInset = useBottomInset();
+  // At large font scales the segments stack, and pinned they would leave no room for a chart.
+  const isTabBarInline = useStackedLayout();
   return (
     <View className="-mx-5 flex-1">
       <Tabs.Navigator
         backBehavior="none"
         screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
-        tabBar={(props) => <SegmentedTabBar {...props} />}
+        tabBar={(props) => (isTabBarInline ? null : renderPinnedTabBar(props))}
       >
         {TABS.map(({ name, Content }) => (
           <Tabs.Screen key={name} name={name}>
-            {() => (
+            {({ navigation }) => (
               <TabPage bottomInset={bottomInset} onRefresh={state.refetchAll}>
+                {isTabBarInline ? <TabSegments name={name} onChange={navigation.navigate} /> : null}
+                {cardSelector ? <View className="-my-1 items-center">{cardSelector}</View> : null}
                 <Content state={state} />
               </TabPage>
             )}

@@ -51,7 +51,7 @@ function SpendMap({ state, insights }: LocationBreakdownProps): ReactElement | n
   const { formatMoney } = useFormatters();
   const { isAvailable, ClusterMap } = useAdapters().map;
   const getLocationLabel = useLocationLabel();
-  const openTransactions = useDrillDown(state.cardId, state.month);
+  const openTransactions = useDrillDown(state.cardId, state.monthDates);
   if (!isAvailable || insights.clusters.length === 0) return null;
 
   const clusters = insights.clusters.map(({ lat, lng, amountCents, locationKeys }) => {
@@ -75,17 +75,17 @@ function SpendMap({ state, insights }: LocationBreakdownProps): ReactElement | n
 
 function LocationBreakdown({ state, insights }: LocationBreakdownProps): ReactElement {
   const getLocationLabel = useLocationLabel();
-  const openTransactions = useDrillDown(state.cardId, state.month);
+  const openTransactions = useDrillDown(state.cardId, state.monthDates);
 
   return (
     <>
       <Surface>
         <SpendMap state={state} insights={insights} />
         <View className="px-4 py-3">
-          <SpendHeadline insights={insights} />
+          <SpendHeadline insights={insights} layout="row" onPress={() => openTransactions()} />
         </View>
       </Surface>
-      <RelatedFigures state={state} insights={insights} />
+      <RelatedFigures cardId={state.cardId} dates={state.monthDates} insights={insights} />
       <RowGroup>
         {insights.items.map((item) => {
           const { title, area, icon } = getLocationLabel(item.groupKey);
@@ -106,7 +106,7 @@ function LocationBreakdown({ state, insights }: LocationBreakdownProps): ReactEl
 }
 
 export function LocationTab({ state }: { state: InsightsState }): ReactElement {
-  const chartSkeleton = <Skeleton className="h-72 rounded-card" />;
+  const chartSkeleton = <Skeleton className="h-[278px] rounded-card" />;
   return (
     <MonthBreakdown state={state} grouping="location" chartSkeleton={chartSkeleton}>
       {(insights) => <LocationBreakdown state={state} insights={insights} />}

@@ -15,6 +15,7 @@ import { Text } from '@/shared/ui/text';
 import { BarChart, ReferenceLineKey } from './bar-chart';
 import { EmptyInsights } from './empty-insights';
 import { InsightRow } from './insight-row';
+import { RelatedFigures } from './related-figures';
 import { useDrillDown } from './use-drill-down';
 import type { Insights, InsightsState } from './use-insights';
 
@@ -46,7 +47,11 @@ function TrendHeadline({ state, insights }: TrendProps): ReactElement {
 function Trend({ state, insights }: TrendProps): ReactElement {
   const { t } = useTranslation('insights');
   const { formatMoney, formatMonth } = useFormatters();
-  const openTransactions = useDrillDown(state.cardId, state.currentMonth);
+  const dates = {
+    startDate: getMonthRange(insights.items[0]?.groupKey ?? state.currentMonth).startDate,
+    endDate: getMonthRange(state.currentMonth).endDate,
+  };
+  const openTransactions = useDrillDown(state.cardId, dates);
   const getTitle = (month: CalendarMonth): string =>
     capitalizeText(formatMonth(month, 'longWithYear'));
   const openMonth = (month: CalendarMonth): void =>
@@ -72,6 +77,7 @@ function Trend({ state, insights }: TrendProps): ReactElement {
           }))}
         />
       </Surface>
+      <RelatedFigures cardId={state.cardId} dates={dates} insights={insights} />
       <Section
         title={t('trend.history')}
         trailing={formatMoney(insights.totalCents)}

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { type CalendarMonth, getMonthRange } from '@/shared/format/calendar-date';
+import type { DateRange } from '@/shared/format/calendar-date';
 import type { TransactionFilter } from '@/shared/routes/routes';
 
-type OpenTransactions = (title: string, filter?: TransactionFilter) => void;
+type OpenTransactions = (title?: string, filter?: TransactionFilter) => void;
 
 /**
- * Returns a function that opens the transactions behind a figure of `month`: the posted ones,
+ * Returns a function that opens the transactions behind a figure of `dates`: the posted ones,
  * unless `filter` says otherwise.
  */
-export function useDrillDown(cardId: string | undefined, month: CalendarMonth): OpenTransactions {
+export function useDrillDown(cardId: string | undefined, dates: DateRange): OpenTransactions {
   const { navigate } = useNavigation();
   return (title, filter) =>
     navigate('TransactionList', {
       title,
-      filter: { cardId, status: 'posted', ...getMonthRange(month), ...filter },
+      filter: { cardId, status: 'posted', ...dates, ...filter },
     });
 }

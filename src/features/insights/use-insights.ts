@@ -5,7 +5,12 @@ import { type Schemas, unwrapResponse } from '@/shared/api/api-client';
 import { useApi } from '@/shared/api/api-context';
 import { queryKeys } from '@/shared/api/query-keys';
 import type { paths } from '@/shared/api/schema';
-import { type CalendarMonth, getMonth, getMonthRange } from '@/shared/format/calendar-date';
+import {
+  type CalendarMonth,
+  type DateRange,
+  getMonth,
+  getMonthRange,
+} from '@/shared/format/calendar-date';
 import { useFormatters } from '@/shared/format/use-formatters';
 
 export type Insights = Schemas['Insights'];
@@ -22,6 +27,7 @@ export interface InsightsState {
   firstMonth: CalendarMonth | undefined;
   /** The month of the category and location tabs. */
   month: CalendarMonth;
+  monthDates: DateRange;
   setMonth: (month: CalendarMonth) => void;
   queries: Record<InsightGrouping, UseQueryResult<Insights>>;
   refetchAll: () => Promise<unknown>;
@@ -42,10 +48,11 @@ export function useInsights(cardId: string | undefined): InsightsState {
   const [selectedMonth, setMonth] = useState<CalendarMonth>();
   const month = selectedMonth ?? currentMonth;
 
+  const monthDates = getMonthRange(month);
   const { endDate } = getMonthRange(currentMonth);
   const queries = {
-    category: useInsightQuery({ cardId, groupBy: 'category', ...getMonthRange(month) }),
-    location: useInsightQuery({ cardId, groupBy: 'location', ...getMonthRange(month) }),
+    category: useInsightQuery({ cardId, groupBy: 'category', ...monthDates }),
+    location: useInsightQuery({ cardId, groupBy: 'location', ...monthDates }),
     month: useInsightQuery({ cardId, groupBy: 'month', endDate }),
   };
   const insights = queries.month.data ?? queries.category.data;
@@ -55,6 +62,7 @@ export function useInsights(cardId: string | undefined): InsightsState {
     currentMonth,
     firstMonth: insights && getMonth(insights.firstPostedDate ?? endDate),
     month,
+    monthDates,
     setMonth,
     queries,
     refetchAll: () => Promise.all(Object.values(queries).map((query) => query.refetch())),

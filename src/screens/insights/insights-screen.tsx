@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AlertsButton } from '@/features/alerts/alerts-button';
 import { useCards } from '@/features/cards/card-queries';
 import { CardSelector } from '@/features/cards/card-selector';
 import { InsightsTabs } from '@/features/insights/insights-tabs';
@@ -20,11 +21,11 @@ export function InsightsScreen({ navigation }: TabScreenProps<'Insights'>): Reac
   const [cardId, setCardId] = useState<string>();
   const state = useInsights(cardId);
   const isSelectorBelowHeader = useStackedLayout(MIN_WIDTH_FOR_HEADER_SELECTOR);
-  const selector = <CardSelector cardId={cardId} onChange={setCardId} />;
+  const selector = cardCount === 1 ? null : <CardSelector cardId={cardId} onChange={setCardId} />;
 
   if (cardCount === 0) {
     return (
-      <TabScreen title={t('title')}>
+      <TabScreen title={t('title')} actions={<AlertsButton />}>
         <EmptyState
           icon="pie-chart"
           title={t('empty.noCardTitle')}
@@ -41,13 +42,13 @@ export function InsightsScreen({ navigation }: TabScreenProps<'Insights'>): Reac
       scrollable={false}
       updatedAt={state.queries.category.dataUpdatedAt}
       actions={
-        <>{isSelectorBelowHeader ? null : <View className="max-w-[46%]">{selector}</View>}</>
+        <>
+          {isSelectorBelowHeader ? null : <View className="max-w-[46%]">{selector}</View>}
+          <AlertsButton />
+        </>
       }
     >
-      {isSelectorBelowHeader && cardCount !== 1 ? (
-        <View className="-my-1 items-start">{selector}</View>
-      ) : null}
-      <InsightsTabs state={state} />
+      <InsightsTabs state={state} cardSelector={isSelectorBelowHeader ? selector : null} />
     </TabScreen>
   );
 }

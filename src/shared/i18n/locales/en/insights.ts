@@ -13,7 +13,8 @@ export default {
     less: '{{percent}} less than {{month}}',
     more: '{{percent}} more than {{month}}',
     same: 'Same as {{month}}',
-    partialMonth: 'By {{date}}',
+    firstDays_one: '{{month}} 1',
+    firstDays_other: '{{month}} 1–{{count}}',
   },
   category: { chart: 'Spending by category: {{shares}}' },
   location: {

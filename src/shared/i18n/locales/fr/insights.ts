@@ -11,10 +11,11 @@ export default {
   footnote:
     'Achats comptabilisés moins les remboursements. Un achat en attente compte dès qu’il est comptabilisé.',
   comparison: {
-    less: '{{percent}} de moins qu’en {{month}}',
-    more: '{{percent}} de plus qu’en {{month}}',
-    same: 'Autant qu’en {{month}}',
-    partialMonth: 'Au {{date}}',
+    less: '{{percent}} de moins qu’en\u00A0{{month}}',
+    more: '{{percent}} de plus qu’en\u00A0{{month}}',
+    same: 'Autant qu’en\u00A0{{month}}',
+    firstDays_one: '1er {{month}}',
+    firstDays_other: '1er–{{count}} {{month}}',
   },
   category: { chart: 'Dépenses par catégorie\u00A0: {{shares}}' },
   location: {
@@ -38,6 +39,6 @@ export default {
     yearTitle: 'Aucune dépense en 12 mois',
     seePending: 'Voir {{amount}} en attente',
     seeMonth: 'Voir {{month}}',
-    seeTransactions: 'Voir les transactions',
+    seeTransactions: 'Voir les opérations',
   },
 };
