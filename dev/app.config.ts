@@ -11,7 +11,6 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   web: { output: 'single' },
-  extra: { serverPort: process.env.ALDER_PORT ?? '8000' },
 };
 
 export default config;
