@@ -73,7 +73,11 @@ export const TransactionRow = memo(function TransactionRow(
       {/* Two lines rather than two columns, so that the subtitle can run below the amount. */}
       <View className="flex-1">
         <View className={lineClass}>
-          <Text variant="headline" numberOfLines={isStacked ? undefined : 2} className="shrink">
+          <Text
+            variant="headline"
+            numberOfLines={isStacked ? undefined : 2}
+            className="min-w-0 shrink"
+          >
             {merchant.name}
           </Text>
           <TransactionAmount transaction={transaction} />
