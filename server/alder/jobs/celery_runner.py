@@ -3,6 +3,7 @@
 import ssl
 from collections.abc import Sequence
 from functools import partial
+from typing import get_args
 
 from celery import Celery
 
@@ -44,22 +45,26 @@ class CeleryJobRunner:
     def __init__(self, celery_app: Celery, executor: JobExecutor) -> None:
         self._celery_app = celery_app
         self._executor = executor
-        self._sender = BackgroundSender("job-broker")
+        # One for each queue, so that sending a processor backlog delays no push.
+        self._senders = {queue: BackgroundSender(f"broker-{queue}") for queue in get_args(JobQueue)}
 
     def start(self) -> None:
-        self._sender.start()
+        for sender in self._senders.values():
+            sender.start()
 
     def dispatch_job(self, job: JobReference) -> None:
-        self._sender.submit_call(partial(self._send_job, job))
+        queue = self._executor.get_queue(job.name)
+        self._senders[queue].submit_call(partial(self._send_job, queue, job))
 
     def redispatch_jobs(self, queue: JobQueue, jobs: Sequence[JobReference]) -> None:
-        self._sender.submit_call(partial(self._refill_queue, queue, jobs))
+        self._senders[queue].submit_call(partial(self._refill_queue, queue, jobs))
 
     def stop(self) -> None:
-        self._sender.stop()
+        for sender in self._senders.values():
+            sender.stop()
 
-    def _send_job(self, job: JobReference) -> None:
-        self._celery_app.send_task(TASK_NAME, [job.id], queue=self._executor.get_queue(job.name))
+    def _send_job(self, queue: JobQueue, job: JobReference) -> None:
+        self._celery_app.send_task(TASK_NAME, [job.id], queue=queue)
 
     def _refill_queue(self, queue: JobQueue, jobs: Sequence[JobReference]) -> None:
         """Send `jobs` only to an empty queue: any other may still hold their earlier messages."""
@@ -67,4 +72,4 @@ class CeleryJobRunner:
             message_count = connection.default_channel.queue_declare(queue).message_count
         if message_count == 0:
             for job in jobs:
-                self._send_job(job)
+                self._send_job(queue, job)
