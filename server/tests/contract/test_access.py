@@ -5,6 +5,7 @@ import pytest
 from tests.support.accounts import list_stored_values
 from tests.support.api_examples import ExampleUser
 from tests.support.openapi import OPERATIONS, send_request
+from tests.support.processor import sign_body
 
 PUBLIC_OPERATION_NAMES = {
     "GET /health",
@@ -46,6 +47,22 @@ def test_protected_operations_refuse_a_request_without_credentials(server, owner
     }
 
     assert statuses == dict.fromkeys(statuses, 401)
+
+
+@pytest.mark.parametrize(
+    "name", ["authorization", "webhook-id", "webhook-timestamp", "webhook-signature"]
+)
+@pytest.mark.parametrize(
+    "value",
+    [b"", b"\xb2\xff", b"-1", b"9" * 5000, b"Bearer \xff.\xff.\xff"],
+    ids=lambda value: repr(value[:8]),
+)
+def test_malformed_credential_header_is_refused(server, name, value):
+    path = "/auth/logout" if name == "authorization" else "/processor/events"
+
+    response = server.client.post(path, content=b"{}", headers=sign_body(b"{}") | {name: value})
+
+    assert response.status_code == 401
 
 
 def test_processor_operations_refuse_a_session_token(server, owner):
