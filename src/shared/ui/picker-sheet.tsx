@@ -49,6 +49,60 @@ function filterOptions<Value extends string>(
   );
 }
 
+interface SearchableOptionsProps<Value extends string> extends Pick<
+  PickerSheetProps<Value>,
+  'options' | 'onSearchChange' | 'emptyContent'
+> {
+  searchLabel: string;
+  renderOption: (option: PickerOption<Value>) => ReactElement;
+}
+
+/**
+ * Holds the search text inside the sheet's portal. Props cross the portal one commit late, and a
+ * native input whose `value` is late reverts each keystroke.
+ */
+function SearchableOptions<Value extends string>({
+  options,
+  renderOption,
+  searchLabel,
+  onSearchChange,
+  emptyContent,
+}: SearchableOptionsProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    onSearchChange?.(text);
+  }
+
+  return (
+    <>
+      <SearchField label={searchLabel} value={searchText} onChangeText={changeSearchText} />
+      <View className="-mx-4 flex-1">
+        <BottomSheetFlatList<PickerOption<Value>>
+          data={onSearchChange ? options : filterOptions(options, searchText)}
+          keyExtractor={(option: PickerOption<Value>) => option.value}
+          renderItem={({ item }: { item: PickerOption<Value> }) => renderOption(item)}
+          initialNumToRender={15}
+          keyboardShouldPersistTaps="handled"
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={
+            emptyContent ?? (
+              <EmptyState
+                icon="search"
+                tone="muted"
+                title={t('search.noResultsTitle')}
+                message={t('search.noResultsMessage')}
+              />
+            )
+          }
+        />
+      </View>
+    </>
+  );
+}
+
 export function PickerSheet<Value extends string>({
   options,
   selectedValues,
@@ -62,16 +116,10 @@ export function PickerSheet<Value extends string>({
   title,
 }: PickerSheetProps<Value>): ReactElement | null {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
   if (!visible) return null;
 
-  function changeSearchText(text: string): void {
-    setSearchText(text);
-    onSearchChange?.(text);
-  }
-
   function closePicker(): void {
-    changeSearchText('');
+    onSearchChange?.('');
     onClose();
   }
 
@@ -110,29 +158,13 @@ export function PickerSheet<Value extends string>({
       {searchLabel === undefined ? (
         <RowGroup>{options.map(renderOption)}</RowGroup>
       ) : (
-        <>
-          <SearchField label={searchLabel} value={searchText} onChangeText={changeSearchText} />
-          <View className="-mx-4 flex-1">
-            <BottomSheetFlatList<PickerOption<Value>>
-              data={onSearchChange ? options : filterOptions(options, searchText)}
-              keyExtractor={(option: PickerOption<Value>) => option.value}
-              renderItem={({ item }: { item: PickerOption<Value> }) => renderOption(item)}
-              initialNumToRender={15}
-              keyboardShouldPersistTaps="handled"
-              ItemSeparatorComponent={Divider}
-              ListEmptyComponent={
-                emptyContent ?? (
-                  <EmptyState
-                    icon="search"
-                    tone="muted"
-                    title={t('search.noResultsTitle')}
-                    message={t('search.noResultsMessage')}
-                  />
-                )
-              }
-            />
-          </View>
-        </>
+        <SearchableOptions
+          options={options}
+          renderOption={renderOption}
+          searchLabel={searchLabel}
+          onSearchChange={onSearchChange}
+          emptyContent={emptyContent}
+        />
       )}
     </Sheet>
   );

@@ -20,16 +20,20 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '@/shared/theme/tokens';
-import { useTheme } from '@/shared/theme/use-theme';
+import { spacing } from '@/shared/theme/tokens';
 
 import { IsInSheetContext } from './base-input';
 import { IconButton } from './icon-button';
+import { getCoveredViewProps, useIsSheetCovered } from './sheet-host';
+import { SheetBackground, SheetHandle } from './sheet-parts';
 import { Text } from './text';
 import { useStackedLayout } from './use-stacked-layout';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const BACKDROP_OPACITY = 0.6;
+
+/** Removes the library's English labels. Its default also merges a sheet into one element. */
+const UNLABELLED_PROPS = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
 export interface SheetProps extends PropsWithChildren {
   visible: boolean;
@@ -56,7 +60,6 @@ function PresentedSheet({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isStacked = useStackedLayout();
   // Fixed at mount: on a change of `topInset`, the library reads shared values during render.
@@ -93,8 +96,11 @@ function PresentedSheet({
   const navigation = useContext(NavigationContext);
   useEffect(() => navigation?.addListener('blur', requestClose), [navigation, requestClose]);
 
+  const [isShown, setIsShown] = useState(false);
+  const isCovered = useIsSheetCovered(isShown);
   const titleRef = useRef<View>(null);
-  function focusTitle(fromIndex: number): void {
+  function handleAnimate(fromIndex: number): void {
+    setIsShown(true);
     if (fromIndex === -1 && titleRef.current && Platform.OS !== 'web') {
       AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
     }
@@ -104,7 +110,7 @@ function PresentedSheet({
     (props: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop
         {...props}
-        accessible={false}
+        {...UNLABELLED_PROPS}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={BACKDROP_OPACITY}
@@ -118,6 +124,7 @@ function PresentedSheet({
   const content = (
     <IsInSheetContext.Provider value>
       <View
+        {...getCoveredViewProps(isCovered)}
         aria-modal
         role="dialog"
         accessibilityLabel={title}
@@ -141,8 +148,7 @@ function PresentedSheet({
   return (
     <BottomSheetModal
       ref={modalRef}
-      // The default merges the whole sheet into one accessibility element.
-      accessible={false}
+      {...UNLABELLED_PROPS}
       stackBehavior="push"
       topInset={topInset}
       enableDynamicSizing={!fullHeight}
@@ -150,9 +156,9 @@ function PresentedSheet({
       enablePanDownToClose={swipeToClose}
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
-      backgroundStyle={{ backgroundColor: colors.card, borderRadius: radii.tile }}
-      handleIndicatorStyle={{ backgroundColor: colors.track, width: 36 }}
-      onAnimate={focusTitle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onAnimate={handleAnimate}
       onDismiss={requestClose}
     >
       {fullHeight ? (
