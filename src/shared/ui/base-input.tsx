@@ -2,9 +2,13 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, useContext, type ReactElement, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
+import { applyOpacity } from '@/shared/theme/color';
 import { fontFamilies, typeScale } from '@/shared/theme/tokens';
 import { useFontSize } from '@/shared/theme/use-font-size';
 import { useTheme } from '@/shared/theme/use-theme';
+
+/** iOS also draws the cursor in the selection color, and makes the highlight translucent itself. */
+const SELECTION_OPACITY = Platform.OS === 'android' ? 0.35 : 1;
 
 export const IsInSheetContext = createContext(false);
 
@@ -31,7 +35,9 @@ export function BaseInput({
     <Input
       keyboardAppearance={scheme}
       placeholderTextColor={colors.muted}
-      selectionColor={colors.accent}
+      selectionColor={applyOpacity(colors.accent, SELECTION_OPACITY)}
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
       maxFontSizeMultiplier={maxScale}
       style={[
         {
