@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
 
-/** Enough for the browser preview. A development build of the root config also loads this entry. */
+/** Enough for the browser preview and Expo Go. */
 const config: ExpoConfig = {
   name: 'Alder',
   slug: 'alder',

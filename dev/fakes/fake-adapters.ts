@@ -28,7 +28,7 @@ export function createFakeAdapters({
 }: FakeAdapterOptions) {
   const dialogs = createSystemDialogs();
   const secureStorage = isInteractive ? persistentSecureStorage : createMemorySecureStorage();
-  const wallet = createFakeWallet(dialogs, isInteractive);
+  const wallet = createFakeWallet({ apiBaseUrl, secureStorage, dialogs, isInteractive });
 
   const crashReporter = {
     errors: [] as unknown[],

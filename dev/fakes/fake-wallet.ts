@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import type { SecureStorage } from '@/shared/platform/adapters';
 import type {
   ProvisioningResult,
   WalletIssuer,
@@ -25,7 +26,32 @@ export type FakeWallet = {
   createProvisioner(issuer: WalletIssuer): WalletProvisioner;
 };
 
-export function createFakeWallet(dialogs: SystemDialogs, isInteractive: boolean): FakeWallet {
+type FakeWalletOptions = {
+  apiBaseUrl: string;
+  secureStorage: SecureStorage;
+  dialogs: SystemDialogs;
+  isInteractive: boolean;
+};
+
+export function createFakeWallet(options: FakeWalletOptions): FakeWallet {
+  const { apiBaseUrl, secureStorage, dialogs, isInteractive } = options;
+
+  /** A real wallet reports to the processor, which then sends the server `wallet.updated`. */
+  async function notifyProcessor(cardId: string, status: 'active' | 'pending'): Promise<void> {
+    const path = `/dev/cards/${cardId}/wallet-token`;
+    const response = await fetch(apiBaseUrl + path, {
+      method: 'PUT',
+      headers: {
+        Authorization: `Bearer ${await secureStorage.getSessionToken()}`,
+        'Content-Type': 'application/json',
+      },
+      body: JSON.stringify({ wallet: fake.vendor, status }),
+    });
+    if (!response.ok) {
+      throw new Error(`PUT ${path} returned status ${response.status}`);
+    }
+  }
+
   async function requestPayload(issuer: WalletIssuer, cardId: string): Promise<void> {
     if (fake.vendor === 'apple') {
       await issuer.createApplePayload(cardId, {
@@ -59,6 +85,7 @@ export function createFakeWallet(dialogs: SystemDialogs, isInteractive: boolean)
     }
     await requestPayload(issuer, cardId);
     fake.statuses.set(cardId, outcome === 'added' ? 'active' : 'needsActivation');
+    await notifyProcessor(cardId, outcome === 'added' ? 'active' : 'pending');
     return 'added';
   }
 

@@ -10,7 +10,7 @@ from alder.core.database import Database
 from alder.core.settings import EnvironmentSettings, Settings
 from alder.handlers.registry import create_job_executor
 from alder.jobs.runner import InProcessJobRunner
-from dev.server import page_routes, routes
+from dev.server import page_routes, routes, wallet_routes
 from dev.server.cardholders import CardholderRegistry
 from dev.server.clock import AdjustableClock
 from dev.server.mailbox import Mailbox
@@ -65,6 +65,7 @@ def create_dev_app(dev_settings: DevSettings) -> FastAPI:
         cardholders=CardholderRegistry(context, state_directory),
     )
     app.include_router(routes.device_router)
+    app.include_router(wallet_routes.router)
     app.include_router(routes.loopback_router)
     app.include_router(page_routes.router)
     return app

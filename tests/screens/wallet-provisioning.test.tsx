@@ -28,6 +28,17 @@ test("adding gets the server's payload, and Card detail then shows In wallet", a
   expect(await screen.findByRole('button', { name: /^In wallet/ })).toBeOnTheScreen();
 });
 
+test('an added card raises a security alert', async () => {
+  const { openWallet } = await createWalletAccount();
+  const { device } = await openWallet();
+  await pressAddButton();
+  await findHeading(ADDED_HEADING);
+
+  device.openLink('alerts');
+
+  expect(await screen.findByText(new RegExp(`added to ${WALLET_NAME}`))).toBeOnTheScreen();
+});
+
 test('the payload is not stored on the device', async () => {
   const { openWallet } = await createWalletAccount();
   await openWallet();
