@@ -10,7 +10,7 @@ import {
 import { SubscriptionWarning } from '@/shared/subscriptions/subscription-warning';
 import { Button } from '@/shared/ui/button';
 import { IconCircle } from '@/shared/ui/icon-circle';
-import { ListRow } from '@/shared/ui/list-row';
+import { ListRow, ROW_CLASS, RowContent } from '@/shared/ui/list-row';
 import { MerchantAvatar } from '@/shared/ui/merchant-avatar';
 import { QueryView } from '@/shared/ui/query-view';
 import { Section } from '@/shared/ui/section';
@@ -53,22 +53,26 @@ function BlockedMerchantRow({
 
   return (
     <View>
-      <ListRow
-        title={merchant.name}
-        subtitle={t('merchants.blockedSince', { date: formatDate(getLocalDate(createdAt)) })}
-        leading={<MerchantAvatar logoUrl={merchant.logoUrl} category={merchant.category} />}
-        trailing={
-          <Button
-            label={t('merchants.unblock.confirm')}
-            accessibilityLabel={t('merchants.unblock.label', names)}
-            variant="secondary"
-            size="sm"
-            loading={isPending}
-            disabled={disabled}
-            onPress={unblockMerchant}
-          />
-        }
-      />
+      <View className={ROW_CLASS}>
+        <RowContent
+          title={merchant.name}
+          subtitle={t('merchants.blockedSince', { date: formatDate(getLocalDate(createdAt)) })}
+          leading={<MerchantAvatar logoUrl={merchant.logoUrl} category={merchant.category} />}
+          value={
+            <View className="-mx-3.5">
+              <Button
+                label={t('merchants.unblock.confirm')}
+                accessibilityLabel={t('merchants.unblock.label', names)}
+                variant="text"
+                size="sm"
+                loading={isPending}
+                disabled={disabled}
+                onPress={unblockMerchant}
+              />
+            </View>
+          }
+        />
+      </View>
       <SubscriptionWarning charges={declinedCharges} className="mx-4 mb-3" />
     </View>
   );

@@ -1,15 +1,10 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { type Schemas, unwrapResponse } from '@/shared/api/api-client';
 import { useApi } from '@/shared/api/api-context';
 import { queryKeys } from '@/shared/api/query-keys';
 import { useErrorToast } from '@/shared/api/use-error-toast';
+import { useListMutation } from '@/shared/api/use-list-mutation';
 
 const BLOCK_PATH = '/cards/{cardId}/merchant-blocks/{merchantId}';
 
@@ -37,22 +32,14 @@ export function useSetMerchantBlocked(
   merchantId: string,
 ): UseMutationResult<unknown, Error, boolean> {
   const api = useApi();
-  const queryClient = useQueryClient();
   const showErrorToast = useErrorToast();
   const params = { path: { cardId, merchantId } };
 
-  return useMutation({
+  return useListMutation({
     mutationFn: (isBlocked: boolean) =>
       isBlocked ? api.PUT(BLOCK_PATH, { params }) : api.DELETE(BLOCK_PATH, { params }),
     onError: showErrorToast,
-    async onSettled(_response, error) {
-      void queryClient.invalidateQueries({ queryKey: queryKeys.recurring.all });
-      void queryClient.invalidateQueries({
-        queryKey: queryKeys.controls.subscriptionChecks(cardId),
-      });
-      const refetch = queryClient.invalidateQueries({ queryKey: queryKeys.merchantBlocks.all });
-      // The spinner stays until the list shows the change.
-      if (!error) await refetch;
-    },
+    listKey: queryKeys.merchantBlocks.list(cardId),
+    dependentKeys: [queryKeys.recurring.all, queryKeys.controls.subscriptionChecks(cardId)],
   });
 }

@@ -1,7 +1,6 @@
 import {
   keepPreviousData,
   skipToken,
-  useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
@@ -11,6 +10,7 @@ import {
 import { type Schemas, unwrapResponse } from '@/shared/api/api-client';
 import { useApi } from '@/shared/api/api-context';
 import { queryKeys } from '@/shared/api/query-keys';
+import { useListMutation } from '@/shared/api/use-list-mutation';
 
 export type SpendLimit = Schemas['SpendLimit'];
 export type LimitTerms = Omit<Schemas['CreateLimitRequest'], 'cardId'>;
@@ -72,18 +72,10 @@ function useLimitMutation<Variables>(
   cardId: string,
   mutationFn: (variables: Variables) => Promise<unknown>,
 ): UseMutationResult<unknown, Error, Variables> {
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useListMutation({
     mutationFn,
-    // Also after a failure: the server may have applied a change whose response was lost.
-    async onSettled(_response, error) {
-      void queryClient.invalidateQueries({
-        queryKey: queryKeys.controls.subscriptionChecks(cardId),
-      });
-      const refetch = queryClient.invalidateQueries({ queryKey: queryKeys.limits.list(cardId) });
-      // The form stays open until the list behind it shows the change.
-      if (!error) await refetch;
-    },
+    listKey: queryKeys.limits.list(cardId),
+    dependentKeys: [queryKeys.controls.subscriptionChecks(cardId)],
   });
 }
 

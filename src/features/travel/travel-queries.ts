@@ -1,14 +1,9 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { type Schemas, unwrapResponse } from '@/shared/api/api-client';
 import { useApi } from '@/shared/api/api-context';
 import { queryKeys } from '@/shared/api/query-keys';
+import { useListMutation } from '@/shared/api/use-list-mutation';
 
 export type TravelNotice = Schemas['TravelNotice'];
 export type Trip = Omit<Schemas['CreateTravelNoticeRequest'], 'cardId'>;
@@ -31,16 +26,10 @@ function useNoticeMutation<Variables>(
   cardId: string,
   mutationFn: (variables: Variables) => Promise<TravelNotice>,
 ): UseMutationResult<TravelNotice, Error, Variables> {
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useListMutation({
     mutationFn,
-    // Also after a failure: the server may have applied a change whose response was lost.
-    async onSettled(_notice, error) {
-      const queryKey = queryKeys.travelNotices.list(cardId);
-      const refetch = queryClient.invalidateQueries({ queryKey });
-      // The form stays open until the list behind it shows the change.
-      if (!error) await refetch;
-    },
+    listKey: queryKeys.travelNotices.list(cardId),
+    dependentKeys: [queryKeys.controls.subscriptionChecks(cardId)],
   });
 }
 

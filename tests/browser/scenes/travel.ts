@@ -59,7 +59,9 @@ defineScene('travel-form-destinations', async ({ page, preview, server }) => {
   await preview.open(await arrangeTrips(server));
   await pressButton(page, /^California/);
   await pressButton(page, 'Add a destination');
-  await page.getByLabel('Search states and countries').fill('cal');
+  // A click waits for the sheet to stop moving; `fill` alone would scroll it.
+  await page.getByLabel('Search states and countries').click();
+  await page.keyboard.type('cal');
 });
 
 defineScene('travel-form-cancel', async ({ page, preview, server }) => {

@@ -12,7 +12,7 @@ export default {
       'Stores and ATMs outside the radius around your phone are declined. Online purchases aren’t affected.',
     tripUntil: '{{place}} until {{date}}',
     addNotice: 'Add a travel notice',
-    unavailable: 'Near my phone is unavailable while location is off for Alder.',
+    unavailable: 'Near my phone is unavailable: location is off.',
   },
   radius: {
     title: 'Radius',
@@ -84,7 +84,7 @@ export default {
   channelsTitle: 'Channels',
   online: {
     title: 'Online',
-    allowed: 'Websites, apps and subscriptions',
+    allowed: 'Websites and apps',
     subscriptions_one: 'Includes {{count}} subscription',
     subscriptions_other: 'Includes {{count}} subscriptions',
     blocked: 'Off, subscriptions included',

@@ -4,7 +4,7 @@ export default {
   empty: {
     title: 'No trips planned',
     message:
-      'Tell us where you’re going, and My region and International will let your card work there on those days.',
+      'Tell us where and when you’re going, so your region and international controls don’t decline you there.',
     action: 'Plan a trip',
   },
   summary: {

@@ -85,7 +85,7 @@ export default {
   channelsTitle: 'Canaux',
   online: {
     title: 'En ligne',
-    allowed: 'Sites, apps et abonnements',
+    allowed: 'Sites et apps',
     subscriptions_one: 'Dont {{count}} abonnement',
     subscriptions_other: 'Dont {{count}} abonnements',
     blocked: 'Désactivé, abonnements compris',

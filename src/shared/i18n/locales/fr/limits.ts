@@ -43,8 +43,8 @@ export default {
     period: 'Période',
     periodHints: {
       perTxn: 'Chaque achat est vérifié séparément.',
-      daily: 'Repart à zéro à minuit. Les achats du jour comptent déjà.',
-      monthly: 'Repart à zéro le 1er. Les achats du mois comptent déjà.',
+      daily: 'Depuis minuit, achats passés compris.',
+      monthly: 'Depuis le 1er, achats passés compris.',
     },
     amount: 'Montant',
     save: 'Enregistrer le plafond',

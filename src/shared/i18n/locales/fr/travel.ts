@@ -4,7 +4,7 @@ export default {
   empty: {
     title: 'Aucun voyage prévu',
     message:
-      'Dites-nous où vous allez : « Ma région » et « À l’étranger » laisseront votre carte y fonctionner ces jours-là.',
+      'Dites-nous où et quand vous partez, pour que vos contrôles de lieu ne bloquent pas votre carte sur place.',
     action: 'Prévoir un voyage',
   },
   summary: {
@@ -52,7 +52,7 @@ export default {
     note: 'Note (facultative)',
     noteHint: '{{max}} caractères au plus.',
     noteTooLong: 'Réduisez la note à {{max}} caractères.',
-    hasErrors: 'Non enregistré. Vérifiez les champs ci-dessus.',
+    hasErrors: 'Non enregistré. Vérifiez les champs.',
     save: 'Enregistrer l’avis',
   },
   cancellation: {
