@@ -41,7 +41,7 @@ class TransactionState:
     source: AuthorizationRequest
     """The message that dates the transaction and describes its merchant."""
     is_authorized: bool = False
-    """An approved authorization or an advice stands behind it."""
+    """It has an approved authorization or an advice of more than $0."""
     decline_reason: DeclineReason | None = None
     violations: list[dict[str, Any]] | None = None
     declined_total_cents: int | None = None
@@ -80,9 +80,10 @@ def get_transaction_state(messages: Iterable[StoredMessage]) -> TransactionState
         if message.decline_reason is None
         and not (message.type == "authorization" and message.body.id in voided_ids)
     ]
-    holds = _filter_bodies(effective, "authorization") + _filter_bodies(
-        effective, "transaction.advised"
-    )
+    approvals = _filter_bodies(effective, "authorization")
+    advices = _filter_bodies(effective, "transaction.advised")
+    # A $0 verification holds nothing, so it must not date a later amount into its own period.
+    holds = [body for body in approvals + advices if body.amount_cents > 0]
 
     if clearings := _filter_bodies(ordered, "transaction.cleared"):
         return TransactionState(
@@ -91,7 +92,7 @@ def get_transaction_state(messages: Iterable[StoredMessage]) -> TransactionState
             source=(holds or _filter_bodies(ordered, "authorization") or clearings)[0],
             is_authorized=bool(holds),
         )
-    if any(hold.amount_cents > 0 for hold in holds):
+    if holds:
         return _get_held_state(ordered, effective, source=holds[0])
     return _get_declined_state(ordered)
 

@@ -145,3 +145,13 @@ def test_clearing_past_the_limit_posts_and_sends_one_more_alert(cardholder):
 
     assert get_used_cents(cardholder) == 10400
     assert list_warnings(cardholder) == [(8500, "near"), (10300, "exceeded")]
+
+
+def test_purchase_counts_in_its_own_period_after_an_earlier_verification(server, cardholder):
+    create_limit(cardholder, 10000, "daily")
+    cardholder.traffic.authorize_purchase(0, transactionId="txn_1")
+    server.clock.advance_time(timedelta(days=1))
+
+    cardholder.traffic.authorize_purchase(10000, transactionId="txn_1")
+
+    assert get_used_cents(cardholder) == 10000
