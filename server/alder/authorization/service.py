@@ -20,7 +20,7 @@ from alder.rules.distance import create_coordinate
 from alder.rules.inputs import Purchase
 from alder.rules.types import DeclineReason
 from alder.transactions.messages import AuthorizationRequest
-from alder.transactions.recording import load_related_messages
+from alder.transactions.recording import MessageIdConflictError, load_related_messages
 from alder.transactions.state import StoredMessage, get_transaction_state
 
 
@@ -33,6 +33,8 @@ def authorize_purchase(
         return None  # Nobody has linked the card, so it has no controls.
     earlier_messages = load_related_messages(session, card_id=card.id, body=request)
     if duplicate := find_message(earlier_messages, request.id):
+        if duplicate.type != "authorization":
+            raise MessageIdConflictError(request.id, duplicate.type)
         return duplicate.decline_reason
 
     held_cents, dated_at = 0, request.occurred_at

@@ -45,6 +45,12 @@ _UPDATE_TRANSACTION = update(Transaction).where(
 )
 
 
+class MessageIdConflictError(ConflictError):
+    def __init__(self, message_id: str, event_type: str) -> None:
+        message = f"id={message_id!r} was already used by a {event_type} event."
+        super().__init__("message_id_conflict", message)
+
+
 def load_related_messages(
     session: Session, *, card_id: str, body: AuthorizationRequest
 ) -> list[StoredMessage]:
@@ -56,9 +62,7 @@ def load_related_messages(
 
 def _parse_message(row: Row[*tuple[Any, ...]]) -> StoredMessage:
     if row.transaction_id is None:
-        raise ConflictError(
-            "message_id_conflict", f"id={row.id!r} was already used by a {row.type} event."
-        )
+        raise MessageIdConflictError(row.id, row.type)
     model = AuthorizationRequest if row.type == "authorization" else TransactionEvent
     return StoredMessage(model.model_validate_json(row.payload), row.decline_reason, row.violations)
 
@@ -91,6 +95,16 @@ def store_card_event(
         {"card_id": card_id, "id": event.id, "type": event_type, "payload": payload},
     )
     return True
+
+
+def list_card_event_payloads(session: Session, *, card_id: str, event_type: str) -> list[str]:
+    return list(
+        session.scalars(
+            select(ProcessorMessage.payload).filter_by(
+                card_id=card_id, transaction_id=None, type=event_type
+            )
+        )
+    )
 
 
 def save_transaction(

@@ -208,3 +208,13 @@ def test_invalid_required_field_is_named_with_its_value(server, cardholder, fiel
 
     assert response.status_code == 422
     assert expected in response.json()["message"]
+
+
+def test_authorization_with_the_id_of_an_event_is_refused(server, cardholder):
+    cardholder.traffic.send_transaction_event("declined", id="msg_1")
+    set_frozen(cardholder)
+    message = cardholder.traffic.build_message(id="msg_1")
+
+    response = post_signed(server.client, "/processor/authorizations", message)
+
+    assert (response.status_code, response.json().get("code")) == (409, "message_id_conflict")
