@@ -20,7 +20,7 @@ from alder.cards.models import Card
 from alder.controls.overrides import cancel_card_overrides
 from alder.merchants.names import get_display_name
 from alder.transactions.models import Transaction
-from alder.transactions.recording import store_card_event
+from alder.transactions.recording import list_card_event_payloads, store_card_event
 from alder.travel.service import apply_issuer_notice
 from alder.wallet.service import apply_wallet_update
 
@@ -103,9 +103,19 @@ def _update_wallet(
         )
 
 
+def _has_newer_filing(session: Session, card: Card, event: TravelNoticeFiledEvent) -> bool:
+    payloads = list_card_event_payloads(session, card_id=card.id, event_type=event.type)
+    return any(
+        filing.notice_id == event.notice_id and filing.occurred_at > event.occurred_at
+        for filing in map(TravelNoticeFiledEvent.model_validate_json, payloads)
+    )
+
+
 def _file_travel_notice(
     session: Session, card: Card, event: TravelNoticeFiledEvent, now: datetime
 ) -> None:
+    if not event.is_cancelled and _has_newer_filing(session, card, event):
+        return
     apply_issuer_notice(
         session,
         card_id=card.id,

@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Discriminator, Field, Tag, model_validator
 from alder.core.schemas import CalendarDate, CamelModel, Identifier
 from alder.rules.regions import normalize_destination
 from alder.transactions.messages import (
+    OptionalIdentifier,
     OptionalText,
     ProcessorMessageFields,
     TransactionEvent,
@@ -16,7 +17,7 @@ from alder.transactions.messages import (
 
 class RiskFlaggedEvent(ProcessorMessageFields):
     type: Literal["risk.flagged"]
-    transaction_id: Identifier | None = None
+    transaction_id: OptionalIdentifier = None
 
 
 class CardClosedEvent(ProcessorMessageFields):

@@ -55,6 +55,7 @@ def _remove_phone_separators(value: object) -> object:
 _Droppable = WrapValidator(_drop_if_invalid)
 _Text = Annotated[str, Field(min_length=1), BeforeValidator(_clean_text)]
 OptionalText = Annotated[_Text | None, _Droppable]
+OptionalIdentifier = Annotated[Identifier | None, _Droppable]
 _Latitude = Annotated[float, Field(ge=-90, le=90)]
 _Longitude = Annotated[float, Field(ge=-180, le=180)]
 _Phone = Annotated[
@@ -112,7 +113,7 @@ class AuthorizationRequest(ProcessorMessageFields):
 
 class TransactionEvent(AuthorizationRequest):
     type: TransactionEventType
-    authorization_id: Identifier | None = None
+    authorization_id: OptionalIdentifier = None
     """For `transaction.declined`: the id of the authorization that it voids."""
-    original_transaction_id: Identifier | None = None
+    original_transaction_id: OptionalIdentifier = None
     """For `transaction.refunded`: the purchase that it refunds."""

@@ -74,3 +74,37 @@ def test_issuers_travel_notice_is_enforced(cardholder):
 
     decision = cardholder.traffic.authorize_purchase(merchant=COFFEE_SHOP | {"country": "FR"})
     assert decision["approved"]
+
+
+def test_risk_flag_with_a_blank_transaction_id_raises_an_alert(cardholder):
+    cardholder.traffic.send_event("risk.flagged", transactionId="")
+
+    assert len(list_alerts(cardholder, "suspicious")) == 1
+
+
+def file_notice(cardholder, occurred_at, **fields):
+    defaults = {
+        "noticeId": "notice_1",
+        "destinations": ["FR"],
+        "startDate": "2026-04-10",
+        "endDate": "2026-04-12",
+    }
+    cardholder.traffic.send_event("travelNotice.filed", occurredAt=occurred_at, **defaults | fields)
+
+
+def test_delayed_filing_does_not_replace_a_newer_one(cardholder):
+    file_notice(cardholder, "2026-04-11T18:00:00Z", endDate="2026-04-30")
+
+    file_notice(cardholder, "2026-04-09T18:00:00Z")
+
+    [notice] = list_items(cardholder, "/travel-notices")
+    assert notice["endDate"] == "2026-04-30"
+
+
+def test_delayed_cancellation_is_final(cardholder):
+    file_notice(cardholder, "2026-04-11T18:00:00Z", endDate="2026-04-30")
+
+    file_notice(cardholder, "2026-04-09T18:00:00Z", isCancelled=True)
+
+    [notice] = list_items(cardholder, "/travel-notices")
+    assert notice["status"] == "cancelled"
