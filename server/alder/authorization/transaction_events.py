@@ -1,5 +1,6 @@
 """Applies a live transaction event. Events are facts: no rule can refuse one."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy.orm import Session
@@ -37,16 +38,18 @@ def apply_transaction_event(
     emit_live_event(session, user_id=card.user_id, topic="transactions")
 
     alerts = TransactionAlerts(session, card, event, now)
-    if event.type == "transaction.declined" and not _was_already_declined(change):
+    if event.type == "transaction.declined" and not _is_known_decline(
+        event, change, earlier_messages
+    ):
         alerts.report_decline("other", [])
     if event.type == "transaction.cleared":
         enqueue_series_detection(
             session, card_id=card.id, merchant_id=change.current.source.merchant.id
         )
-        if not change.current.is_authorized and (
-            violations := _list_bypassed_rules(session, card, event, change.previous)
-        ):
-            alerts.report_forced_post(violations)
+    if _is_unapproved_charge(event, change) and (
+        violations := _list_bypassed_rules(session, card, event, change.previous)
+    ):
+        alerts.report_forced_post(violations)
     if change.added_cents > 0:
         alerts.report_purchase(change.current.amount_cents)
         _report_limit_usage(session, alerts, change.current)
@@ -57,8 +60,21 @@ def enqueue_series_detection(session: Session, *, card_id: str, merchant_id: str
     enqueue_job(session, name="detect_recurring_series", payload=payload)
 
 
-def _was_already_declined(change: TransactionChange) -> bool:
+def _is_known_decline(
+    event: TransactionEvent, change: TransactionChange, earlier_messages: Sequence[StoredMessage]
+) -> bool:
+    """Return whether the transaction, or the increment that `event` names, was declined before."""
+    authorization = find_message(earlier_messages, event.authorization_id or "")
+    if authorization and authorization.decline_reason:
+        return True
     return change.previous is not None and change.previous.status == "declined"
+
+
+def _is_unapproved_charge(event: TransactionEvent, change: TransactionChange) -> bool:
+    """Return whether `event` takes money for a transaction that had no approval before it."""
+    was_authorized = change.previous is not None and change.previous.is_authorized
+    is_charge = event.type in ("transaction.advised", "transaction.cleared")
+    return is_charge and event.amount_cents > 0 and not was_authorized
 
 
 def _list_bypassed_rules(

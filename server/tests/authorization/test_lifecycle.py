@@ -155,3 +155,43 @@ def test_foreign_amount_follows_the_clearing(cardholder):
 
     detail = cardholder.api.get("/transactions/txn_1").json()
     assert (detail["originalAmountMinorUnits"], detail["originalCurrency"]) == (2400, "EUR")
+
+
+@pytest.mark.parametrize(
+    "steps",
+    [[("advised", 50)], [("authorize", 50), ("advised", 50), ("cleared", 50)]],
+    ids=str,
+)
+def test_advice_on_a_frozen_card_raises_one_alert(cardholder, steps):
+    set_frozen(cardholder)
+
+    send_messages(cardholder, steps)
+
+    assert len(list_alerts(cardholder, "postedWhileBlocked")) == 1
+
+
+def test_advice_of_a_purchase_approved_before_the_freeze_raises_no_alert(cardholder):
+    cardholder.traffic.authorize_purchase(100, transactionId="txn_1")
+    set_frozen(cardholder)
+
+    cardholder.traffic.send_transaction_event("advised", 4800, transactionId="txn_1")
+
+    assert list_items(cardholder, "/alerts") == []
+
+
+def test_processors_echo_of_a_declined_increment_raises_no_second_alert(cardholder):
+    create_limit(cardholder, 12000)
+    send_messages(cardholder, [("authorize", 70), ("authorize", 60)])
+
+    cardholder.traffic.send_transaction_event(
+        "declined", 6000, transactionId="txn_1", authorizationId="msg_1"
+    )
+
+    [alert] = list_alerts(cardholder, "declined")
+    assert alert["details"]["declineReason"] == "limit"
+
+
+def test_refund_with_a_blank_original_id_is_recorded(cardholder):
+    cardholder.traffic.send_transaction_event("refunded", 3000, originalTransactionId="")
+
+    assert list_statuses_and_amounts(cardholder) == [("posted", 3000)]
