@@ -1,4 +1,4 @@
-from alder.authorization.history import import_past_event, parse_past_events
+from alder.authorization.history import PastEvent, import_past_event, parse_past_events
 from alder.authorization.linked_card import lock_linked_card
 from alder.authorization.transaction_events import enqueue_series_detection
 from alder.cards.models import Card
@@ -10,6 +10,10 @@ EVENTS_PER_COMMIT = 50
 """Small, so that a live authorization never waits long for the write lock."""
 
 
+def _get_merchant_id(event: PastEvent) -> str:
+    return event.body.merchant.id if isinstance(event, StoredMessage) else ""
+
+
 def import_card_history(context: ServerContext, *, card_id: str) -> None:
     with context.database.read() as session:
         card = session.get_one(Card, card_id)
@@ -17,7 +21,9 @@ def import_card_history(context: ServerContext, *, card_id: str) -> None:
 
     cleared_merchant_ids: set[str] = set()
     for start in range(0, len(items), EVENTS_PER_COMMIT):
-        events = list(parse_past_events(items[start : start + EVENTS_PER_COMMIT]))
+        batch = items[start : start + EVENTS_PER_COMMIT]
+        # Cards share merchant rows, so parallel imports must lock them in the same order.
+        events = sorted(parse_past_events(batch), key=_get_merchant_id)
         with context.database.write() as session:
             lock_linked_card(session, card.processor_card_id)
             for event in events:

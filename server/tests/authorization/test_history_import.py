@@ -1,3 +1,6 @@
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
+
 from alder.handlers.card_history import EVENTS_PER_COMMIT, import_card_history
 from tests.support.card_requests import (
     create_limit,
@@ -5,6 +8,7 @@ from tests.support.card_requests import (
     list_statuses_and_amounts,
     set_frozen,
 )
+from tests.support.processor import COFFEE_SHOP
 
 
 def import_history(server, cardholder, events):
@@ -69,3 +73,18 @@ def test_history_longer_than_one_commit_is_imported_whole(server, cardholder):
 
     insights = cardholder.api.get("/insights", params={"groupBy": "category"}).json()
     assert insights["totalCents"] == 100 * count
+
+
+def test_parallel_imports_with_shared_merchants_do_not_deadlock(server):
+    merchants = [COFFEE_SHOP | {"id": f"mer_{index}"} for index in range(EVENTS_PER_COMMIT)]
+    cardholders = [server.create_cardholder(), server.create_cardholder()]
+    histories = [
+        [build_authorization(cardholder, 100, merchant=merchant) for merchant in order]
+        for cardholder, order in zip(cardholders, [merchants, merchants[::-1]], strict=True)
+    ]
+
+    with ThreadPoolExecutor(2) as pool:
+        list(pool.map(partial(import_history, server), cardholders, histories))
+
+    for cardholder in cardholders:
+        assert len(list_items(cardholder, "/transactions")) == len(merchants)
