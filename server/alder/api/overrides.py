@@ -12,7 +12,13 @@ from alder.audit.service import record_audit_event
 from alder.auth.sessions import Caller
 from alder.cards.service import list_card_ids, lock_card
 from alder.controls.models import AuthorizationOverride
-from alder.controls.overrides import create_override, get_override, list_current_overrides
+from alder.controls.overrides import (
+    covers_decline,
+    create_override,
+    find_unused_override,
+    get_override,
+    list_current_overrides,
+)
 from alder.core.errors import NotFoundError
 from alder.core.live_events import emit_live_event
 from alder.core.schemas import CamelModel, Identifier, ItemList, RequestModel
@@ -98,18 +104,22 @@ def allow_purchase_once(
         transaction = session.get(Transaction, (card.id, body.transaction_id))
         if transaction is None:
             raise NotFoundError("transactionId", body.transaction_id)
-        for override in list_current_overrides(session, card_ids=[card.id], now=now):
-            is_unused = override.consuming_transaction_id is None
-            if is_unused and override.declined_transaction_id == transaction.id:
-                return _create_response(override, now)
+        violations = VIOLATIONS_ADAPTER.validate_python(transaction.violations or [])
+        amount_cents = transaction.declined_total_cents or 0
+        override = find_unused_override(
+            session, card_id=card.id, declined_transaction_id=transaction.id, now=now
+        )
+        if override and covers_decline(override, violations=violations, amount_cents=amount_cents):
+            return _create_response(override, now)
 
         override = create_override(
             session,
             card=card,
             declined_transaction_id=transaction.id,
             merchant_id=transaction.merchant_id,
-            violations=VIOLATIONS_ADAPTER.validate_python(transaction.violations or []),
-            max_amount_cents=transaction.declined_total_cents or 0,
+            violations=violations,
+            max_amount_cents=amount_cents,
+            replaced_override=override,
             now=now,
         )
         _record_override_change(
@@ -120,7 +130,9 @@ def allow_purchase_once(
 
 @router.delete("/{overrideId}", status_code=204)
 def cancel_override(
-    override_id: Annotated[str, Path(alias="overrideId")], context: Context, caller: CurrentCaller
+    override_id: Annotated[Identifier, Path(alias="overrideId")],
+    context: Context,
+    caller: CurrentCaller,
 ) -> None:
     """Cancel an override. Cancelling it again changes nothing."""
     now = context.clock.get_now()

@@ -19,8 +19,7 @@ from alder.audit.details import AuditDetails
 from alder.audit.service import record_audit_event
 from alder.auth.sessions import Caller, is_recently_verified
 from alder.auth.throttles import WALLET_REQUESTS, count_attempt
-from alder.cards.models import Card
-from alder.cards.service import get_card, lock_card
+from alder.cards.service import check_card_active, get_card, lock_card
 from alder.context import ServerContext
 from alder.core.errors import ConflictError
 from alder.core.schemas import CamelModel, RequestModel
@@ -40,12 +39,6 @@ router = APIRouter(
 )
 
 
-def _check_card_active(card: Card) -> None:
-    if card.status != "active":
-        message = f"The card with cardId={card.id!r} has status={card.status!r}."
-        raise ConflictError("card_not_active", message)
-
-
 def _relay_provisioning_request(
     context: ServerContext,
     caller: Caller,
@@ -58,7 +51,7 @@ def _relay_provisioning_request(
     now = context.clock.get_now()
     with context.database.write() as session:
         card = get_card(session, user_id=caller.user_id, card_id=card_id)
-        _check_card_active(card)
+        check_card_active(card)
         if not is_recently_verified(caller, now):
             message = "The session has not passed a one-time code recently; use /auth/step-up."
             raise ConflictError("verification_required", message)
@@ -76,7 +69,7 @@ def _relay_provisioning_request(
 
     with context.database.write() as session:
         # The card may have been frozen while the processor worked.
-        _check_card_active(lock_card(session, user_id=caller.user_id, card_id=card_id))
+        check_card_active(lock_card(session, user_id=caller.user_id, card_id=card_id))
         record_audit_event(
             session,
             user_id=caller.user_id,

@@ -48,6 +48,12 @@ def lock_open_card(session: Session, *, user_id: str, card_id: str) -> Card:
     return card
 
 
+def check_card_active(card: Card) -> None:
+    if card.status != "active":
+        message = f"The card with cardId={card.id!r} has status={card.status!r}."
+        raise ConflictError("card_not_active", message)
+
+
 def list_cards(session: Session, *, user_id: str) -> list[Card]:
     """Return the user's cards in the order of linking, closed cards last."""
     cards = session.scalars(_SELECT_USER_CARDS, {"user_id": user_id})

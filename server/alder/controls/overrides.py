@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from alder.cards.models import Card
+from alder.cards.service import check_card_active
 from alder.controls.models import AuthorizationOverride
 from alder.core.errors import ConflictError, NotFoundError
 from alder.rules.inputs import Override
@@ -64,6 +65,27 @@ def get_override(session: Session, *, user_id: str, override_id: str) -> Authori
     return override
 
 
+def find_unused_override(
+    session: Session, *, card_id: str, declined_transaction_id: str, now: datetime
+) -> AuthorizationOverride | None:
+    for override in list_current_overrides(session, card_ids=[card_id], now=now):
+        is_unused = override.consuming_transaction_id is None
+        if is_unused and override.declined_transaction_id == declined_transaction_id:
+            return override
+    return None
+
+
+def _get_waivable_keys(violations: Sequence[RuleViolation]) -> set[str]:
+    return {get_rule_key(violation) for violation in violations if is_waivable(violation)}
+
+
+def covers_decline(
+    override: AuthorizationOverride, *, violations: Sequence[RuleViolation], amount_cents: int
+) -> bool:
+    has_every_rule = _get_waivable_keys(violations) <= set(override.rule_keys)
+    return has_every_rule and amount_cents <= override.max_amount_cents
+
+
 def create_override(
     session: Session,
     *,
@@ -72,24 +94,26 @@ def create_override(
     merchant_id: str,
     violations: Sequence[RuleViolation],
     max_amount_cents: int,
+    replaced_override: AuthorizationOverride | None,
     now: datetime,
 ) -> AuthorizationOverride:
     """Waive the controls and limits among `violations`, on a locked card."""
-    if card.status != "active":
-        raise ConflictError(
-            "card_not_active", f"The card with cardId={card.id!r} is {card.status}."
-        )
-    rule_keys = [get_rule_key(violation) for violation in violations if is_waivable(violation)]
+    check_card_active(card)
+    rule_keys = _get_waivable_keys(violations)
     if not rule_keys:
         raise ConflictError(
             "not_overridable",
             f"No control or limit declined transactionId={declined_transaction_id!r}.",
         )
+    if replaced_override:
+        # The newer decline does not list the rules that `replaced_override` waived.
+        rule_keys.update(replaced_override.rule_keys)
+        replaced_override.cancelled_at = now
     override = AuthorizationOverride(
         card_id=card.id,
         merchant_id=merchant_id,
         declined_transaction_id=declined_transaction_id,
-        rule_keys=rule_keys,
+        rule_keys=sorted(rule_keys),
         max_amount_cents=max_amount_cents,
         created_at=now,
         expires_at=now + OVERRIDE_DURATION,

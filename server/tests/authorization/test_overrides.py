@@ -80,6 +80,23 @@ class TestActiveOverride:
     def test_is_returned_by_a_second_tap(self, cardholder, override):
         assert post_override(cardholder).json()["id"] == override["id"]
 
+    def test_second_tap_covers_a_retry_that_asked_for_more(self, server, cardholder):
+        server.clock.advance_time(timedelta(seconds=10))
+        buy_gas(cardholder, 6000, transactionId="txn_declined")
+
+        post_override(cardholder)
+
+        assert buy_gas(cardholder, 6000) is None
+
+    def test_second_tap_covers_a_retry_that_another_rule_declined(self, server, cardholder):
+        server.clock.advance_time(timedelta(seconds=10))
+        create_limit(cardholder, 1000, scopeValue="gas")
+        buy_gas(cardholder, transactionId="txn_declined")
+
+        post_override(cardholder)
+
+        assert buy_gas(cardholder) is None
+
     def test_is_used_once_by_parallel_retries(self, cardholder):
         with ThreadPoolExecutor(8) as pool:
             reasons = list(pool.map(lambda _: buy_gas(cardholder), range(8)))
