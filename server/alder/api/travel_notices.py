@@ -110,6 +110,8 @@ def update_travel_notice(
     caller: CurrentCaller,
 ) -> TravelNotice:
     """Change a scheduled or active notice that the cardholder filed."""
+    if body.status == "cancelled":
+        return cancel_travel_notice(notice_id, context, caller)
     now = context.clock.get_now()
     today = get_local_date(now, caller.time_zone)
     with context.database.write() as session:

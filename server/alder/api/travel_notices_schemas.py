@@ -42,6 +42,9 @@ class UpdateTravelNoticeRequest(RequestModel):
     start_date: CalendarDate | None = None
     end_date: CalendarDate | None = None
     note: Note | None = None
+    status: TravelNoticeStatus | None = Field(
+        default=None, description="`cancelled` acts as DELETE. The dates decide any other status."
+    )
 
 
 class TravelNotice(CamelModel):

@@ -203,3 +203,12 @@ def test_another_user_cannot_list_or_add_notices(server, cardholder):
 
     assert other.api.get("/travel-notices", params=query).status_code == 404
     assert post_notice(other, **query).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("status", "expected"), [("cancelled", "cancelled"), ("ended", "scheduled")]
+)
+def test_only_the_cancelled_status_can_be_set(cardholder, notice_path, status, expected):
+    cardholder.api.patch(notice_path, json={"status": status}).raise_for_status()
+
+    assert cardholder.api.get(notice_path).json()["status"] == expected
