@@ -20,6 +20,8 @@ _ENGLISH = {
     "overLimit.title.exceeded": "Over your limit",
     "overLimit.body.daily": "{scope} limit: {used} of {limit} used today.",
     "overLimit.body.monthly": "{scope} limit: {used} of {limit} used this month.",
+    "overLimit.body.daily.past": "{scope} limit: {used} of {limit} used on {date}.",
+    "overLimit.body.monthly.past": "{scope} limit: {used} of {limit} used in {month}.",
     "locationUnverified.title": "Location not checked",
     "locationUnverified.body": "{purchase} was approved. We couldn’t check that it was near "
     "your phone.",
@@ -62,6 +64,8 @@ _FRENCH = {
     "overLimit.title.exceeded": "Plafond dépassé",
     "overLimit.body.daily": "Plafond {scope}\u00a0: {used} utilisés sur {limit} aujourd’hui.",
     "overLimit.body.monthly": "Plafond {scope}\u00a0: {used} utilisés sur {limit} ce mois-ci.",
+    "overLimit.body.daily.past": "Plafond {scope}\u00a0: {used} utilisés sur {limit} le {date}.",
+    "overLimit.body.monthly.past": "Plafond {scope}\u00a0: {used} utilisés sur {limit} en {month}.",
     "locationUnverified.title": "Position non vérifiée",
     "locationUnverified.body": "Achat accepté\u00a0: {purchase}. Nous n’avons pas pu vérifier "
     "qu’il a eu lieu près de votre téléphone.",

@@ -1,9 +1,11 @@
 """Writes the title and body of an alert's push in the user's language."""
 
+from datetime import date
 from decimal import Decimal
 from typing import assert_never
 
 from babel import Locale
+from babel.dates import format_date
 from babel.numbers import format_currency, format_decimal
 
 from alder.adapters.push import PushMessage
@@ -11,6 +13,7 @@ from alder.alerts.details import AlertDetails, LimitAlertDetails
 from alder.alerts.models import SECURITY_ALERT_TYPES, Alert, AlertType
 from alder.alerts.push_templates import CATEGORY_NAMES, TEMPLATES
 from alder.cards.models import Card
+from alder.core.local_time import get_month_start
 from alder.rules.regions import US
 from alder.rules.violations import (
     CategoryViolation,
@@ -38,11 +41,16 @@ def _truncate_text(text: str, max_length: int) -> str:
 
 class _PushWriter:
     def __init__(
-        self, details: AlertDetails, transaction: Transaction | None, language: Language
+        self,
+        details: AlertDetails,
+        transaction: Transaction | None,
+        language: Language,
+        today: date,
     ) -> None:
         self._details = details
         self._transaction = transaction
         self._language = language
+        self._today = today
         self._locale = _LOCALES[language]
         self._merchant_name = _truncate_text(details.merchant_name or "", MAX_NAME_LENGTH)
 
@@ -81,9 +89,7 @@ class _PushWriter:
                 key = "purchase.body.located" if location else "purchase.body"
                 return [self.translate(key, location=location)]
             case "overLimit":
-                limit = self._get_limit()
-                figures = self._format_limit_figures(limit)
-                return [self.translate(f"overLimit.body.{limit.period}", **figures)]
+                return [self._describe_limit_usage()]
             case "walletAdded":
                 device_name = self._details.wallet_device_name or self.translate("device.unknown")
                 device = _truncate_text(device_name, MAX_NAME_LENGTH)
@@ -98,6 +104,18 @@ class _PushWriter:
         if self._details.limit is None:
             raise ValueError("An alert with type='overLimit' must have details.limit.")
         return self._details.limit
+
+    def _describe_limit_usage(self) -> str:
+        """A clearing often arrives after the day or month in which its purchase counts."""
+        limit = self._get_limit()
+        current_start = self._today if limit.period == "daily" else get_month_start(self._today)
+        suffix = ".past" if limit.period_start_date < current_start else ""
+        return self.translate(
+            f"overLimit.body.{limit.period}{suffix}",
+            date=format_date(limit.period_start_date, "long", locale=self._locale),
+            month=format_date(limit.period_start_date, "MMMM", locale=self._locale),
+            **self._format_limit_figures(limit),
+        )
 
     def _describe_purchase(self) -> str:
         if self._details.amount_cents is None or not self._merchant_name:
@@ -153,9 +171,9 @@ class _PushWriter:
 
 
 def create_push_message(
-    alert: Alert, *, card: Card, transaction: Transaction | None, language: Language
+    alert: Alert, *, card: Card, transaction: Transaction | None, language: Language, today: date
 ) -> PushMessage:
-    writer = _PushWriter(AlertDetails.model_validate(alert.details), transaction, language)
+    writer = _PushWriter(AlertDetails.model_validate(alert.details), transaction, language, today)
     card_label = writer.translate(
         "card" if card.nickname else "card.unnamed", nickname=card.nickname, last4=card.last4
     )

@@ -20,6 +20,7 @@ from alder.auth.models import AuthSession
 from alder.auth.sessions import SESSION_IDLE_TIMEOUT
 from alder.cards.models import Card
 from alder.context import ServerContext
+from alder.core.local_time import get_local_date
 from alder.devices.models import PushToken
 from alder.devices.service import delete_push_token
 from alder.jobs.executor import RetryLaterError
@@ -29,7 +30,9 @@ from alder.users.models import User
 logger = structlog.get_logger()
 
 _SELECT_DELIVERY = (
-    select(Alert, Card, Transaction, PushToken, AuthSession.last_used_at, User.language)
+    select(
+        Alert, Card, Transaction, PushToken, AuthSession.last_used_at, User.language, User.time_zone
+    )
     .select_from(Alert)
     .join(Card, Card.id == Alert.card_id)
     .join(User, User.id == Alert.user_id)
@@ -58,11 +61,14 @@ def _find_delivery(
     row = session.execute(_SELECT_DELIVERY, parameters).one_or_none()
     if row is None:
         return None
-    alert, card, transaction, push_token, last_used_at, language = row
+    alert, card, transaction, push_token, last_used_at, language, time_zone = row
     is_session_expired = now - last_used_at > SESSION_IDLE_TIMEOUT
     if alert.response != "none" or (is_session_expired and alert.type not in SECURITY_ALERT_TYPES):
         return None
-    message = create_push_message(alert, card=card, transaction=transaction, language=language)
+    today = get_local_date(now, time_zone)
+    message = create_push_message(
+        alert, card=card, transaction=transaction, language=language, today=today
+    )
     return _Delivery(push_token.service, push_token.token, message)
 
 

@@ -184,3 +184,19 @@ def test_malformed_token_is_refused(cardholder, token):
     response = put_push_token(cardholder, token)
 
     assert (response.status_code, list(response.json()["fields"])) == (422, ["token"])
+
+
+@pytest.mark.parametrize(
+    ("period", "expected"),
+    [("daily", "used on March 31, 2026."), ("monthly", "used in March.")],
+)
+def test_limit_push_names_a_period_that_is_over(server, cardholder, period, expected):
+    put_push_token(cardholder)
+    create_limit(cardholder, 5000, period)
+    fields = {"transactionId": "txn_1"}
+    cardholder.traffic.authorize_purchase(3500, occurredAt="2026-04-01T02:00:00Z", **fields)
+
+    cardholder.traffic.send_transaction_event("cleared", 4200, **fields)
+
+    [push] = list_pushes(server)
+    assert f"$42.00 of $50.00 {expected}" in push.body

@@ -1,3 +1,4 @@
+from datetime import date
 from string import Formatter
 from typing import get_args
 
@@ -32,6 +33,7 @@ def create_message(alert_type, *, language="en", nickname="Everyday", location=M
         card=Card(nickname=nickname, last4="4821"),
         transaction=location and Transaction(**location),
         language=language,
+        today=date(2026, 4, 1),
     )
 
 
