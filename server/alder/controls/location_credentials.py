@@ -5,7 +5,7 @@ from datetime import datetime
 import jwt
 from sqlalchemy.orm import Session
 
-from alder.auth.sessions import Caller, authenticate_token, encode_session_token
+from alder.auth.sessions import Caller, authenticate_token, get_caller
 from alder.controls.positions import is_position_used
 from alder.core.errors import UnauthorizedError
 from alder.core.settings import Settings
@@ -34,5 +34,4 @@ def authenticate_position_sender(
 
     if not is_position_used(session, session_id=session_id):
         raise UnauthorizedError("unauthorized", "No card follows the position of this session.")
-    session_token = encode_session_token(session_id, settings)
-    return authenticate_token(session, token=session_token, settings=settings, now=now)
+    return get_caller(session, session_id=session_id, now=now)
