@@ -24,7 +24,7 @@ const VARIANTS = {
 type VariantName = keyof typeof VARIANTS;
 
 function getSelectedVariants() {
-  const names = process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS);
+  const names: string[] = process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS);
   const unknownName = names.find((name) => !(name in VARIANTS));
   if (unknownName !== undefined) {
     throw new Error(`VARIANTS has "${unknownName}"; expected ${Object.keys(VARIANTS).join(', ')}`);
