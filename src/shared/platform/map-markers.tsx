@@ -8,7 +8,7 @@ import type { ClusterPlacement } from './cluster-layout';
 import type { PinMapProps } from './map';
 
 /** A marker is centred in a box of fixed size, because Android draws it as a bitmap of that box. */
-export const MARKER_BOX_SIZE = 96;
+const MARKER_BOX_SIZE = 96;
 
 function Halo({ diameter, color }: { diameter: number; color: string }): ReactElement {
   return (
