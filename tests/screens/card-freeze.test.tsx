@@ -16,7 +16,7 @@ async function renderCards({ frozen = false } = {}) {
   await session.sendRequest('PATCH', `/cards/${card.id}/freeze`, { frozen });
   const app = await renderApp({ session });
   await findCardTile(card);
-  return { ...app, server, card };
+  return { ...app, server, session, card };
 }
 
 test('cancelling the confirmation sends nothing', async () => {
@@ -118,4 +118,45 @@ test('a freeze that the processor has not confirmed after a minute offers the su
     await screen.findByText('The freeze isn’t confirmed yet', {}, { timeout: 30_000 }),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Call support' })).toBeOnTheScreen();
+});
+
+test('a freeze that Card detail is still saving shows on the tile', async () => {
+  const { network, device, card } = await renderCards();
+  network.holdNextRequest(FREEZE_REQUEST);
+  device.openLink(`cards/${card.id}`);
+  await screen.findByText('Stop new purchases right away');
+  await freezeCard();
+
+  await pressButton('Back');
+
+  await findCardTile(card);
+  expect(await findFreezeSwitch()).toBeChecked();
+});
+
+test('a freeze that failed on Card detail still offers the support line on Cards', async () => {
+  const { network, device, card } = await renderCards();
+  network.failNextRequest(FREEZE_REQUEST);
+  device.openLink(`cards/${card.id}`);
+  await screen.findByText('Stop new purchases right away');
+  await freezeCard();
+  await screen.findByText(FAILURE_TITLE);
+
+  await pressButton('Back');
+
+  await findCardTile(card);
+  expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen();
+});
+
+test('a failed freeze stays resolved after another phone freezes and unfreezes', async () => {
+  const { network, session, card } = await renderCards();
+  network.failNextRequest(FREEZE_REQUEST);
+  await freezeCard();
+  await screen.findByText(FAILURE_TITLE);
+
+  await session.sendRequest('PATCH', `/cards/${card.id}/freeze`, { frozen: true });
+  await screen.findByText('Frozen');
+  await session.sendRequest('PATCH', `/cards/${card.id}/freeze`, { frozen: false });
+  await screen.findByText('Active');
+
+  expect(screen.queryByText(FAILURE_TITLE)).not.toBeOnTheScreen();
 });

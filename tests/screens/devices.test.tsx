@@ -59,6 +59,18 @@ test('a failed freeze offers the support line', async () => {
   expect(await screen.findByRole('button', { name: /Call \(800\)/ })).toBeOnTheScreen();
 });
 
+test('the freeze offer keeps its cards after a freeze whose response is lost', async () => {
+  const { network } = await renderWithOtherDevice();
+  network.failNextRequest('PATCH /cards/*/freeze', 'lostResponse');
+  await revokeOtherDevice();
+
+  await pressButton('Freeze my card');
+  await screen.findByText('Frozen', { includeHiddenElements: true });
+  await pressButton('Freeze my card');
+
+  expect(await screen.findByText('Your card is frozen.')).toBeOnTheScreen();
+});
+
 test('a retry after a lost response still reaches the freeze offer', async () => {
   const { network } = await renderWithOtherDevice();
   network.failNextRequest('DELETE /sessions/*', 'lostResponse');

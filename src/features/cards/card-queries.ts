@@ -43,7 +43,7 @@ export function useCard(cardId: string): UseQueryResult<Card | null> {
 }
 
 /** Writes a card from a response into the cached list, then refetches the list. */
-async function storeCard(queryClient: QueryClient, card: Card): Promise<void> {
+export async function storeCard(queryClient: QueryClient, card: Card): Promise<void> {
   // A list response that is already in flight may predate the change.
   await queryClient.cancelQueries({ queryKey: queryKeys.cards.all });
   queryClient.setQueryData<Card[]>(queryKeys.cards.list(), (cards) =>
@@ -73,25 +73,5 @@ export function useRenameCard(cardId: string): UseMutationResult<Card, Error, st
         api.PATCH('/cards/{cardId}', { params: { path: { cardId } }, body: { nickname } }),
       ),
     onSuccess: (card) => storeCard(queryClient, card),
-  });
-}
-
-interface FreezeChange {
-  cardId: string;
-  frozen: boolean;
-}
-
-/** The cache is not updated optimistically: a card reads as frozen only once the server says so. */
-export function useSetCardFrozen(): UseMutationResult<Card, Error, FreezeChange> {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: ({ cardId, frozen }: FreezeChange) =>
-      unwrapResponse(
-        api.PATCH('/cards/{cardId}/freeze', { params: { path: { cardId } }, body: { frozen } }),
-      ),
-    onSuccess: (card) => storeCard(queryClient, card),
-    // The server may have applied a change whose response was lost.
-    onError: () => void queryClient.invalidateQueries({ queryKey: queryKeys.cards.all }),
   });
 }

@@ -6,7 +6,8 @@ import { getCardName } from '@/shared/format/card-name';
 import { showToast } from '@/shared/ui/toast';
 import { useIsOnline } from '@/shared/ui/use-is-online';
 
-import { useSetCardFrozen, type Card } from './card-queries';
+import type { Card } from './card-queries';
+import { useFreezeProgress, useSetCardFrozen } from './freeze-queries';
 
 export interface FreezeControl {
   /** Props of the switch. While a change is being saved, it shows the requested position. */
@@ -26,8 +27,8 @@ export function useFreezeControl(card: Card): FreezeControl {
   const isOnline = useIsOnline();
   const mutation = useSetCardFrozen();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [hasFreezeFailed, setHasFreezeFailed] = useState(false);
-  if (hasFreezeFailed && card.status !== 'active') setHasFreezeFailed(false);
+  const { pendingFrozen, hasFreezeFailed } = useFreezeProgress(card);
+  const isSaving = pendingFrozen !== undefined;
 
   // Awaited here because `mutate` drops its callbacks when the screen unmounts.
   async function saveFrozen(frozen: boolean): Promise<void> {
@@ -40,7 +41,6 @@ export function useFreezeControl(card: Card): FreezeControl {
         message: t(frozen ? 'freeze.frozen' : 'freeze.unfrozen', { name }),
       });
     } catch (error) {
-      setHasFreezeFailed(frozen);
       const outcome = t(frozen ? 'freeze.freezeFailed' : 'freeze.unfreezeFailed', { name });
       showToast({ type: 'error', message: `${outcome} ${getErrorMessage(error)}` });
     }
@@ -48,11 +48,11 @@ export function useFreezeControl(card: Card): FreezeControl {
 
   return {
     switchProps: {
-      isOn: mutation.isPending ? mutation.variables.frozen : card.status === 'frozen',
-      disabled: !isOnline || mutation.isPending || card.status === 'closed',
+      isOn: pendingFrozen ?? card.status === 'frozen',
+      disabled: !isOnline || isSaving || card.status === 'closed',
       onToggle: (isOn) => (isOn ? setIsConfirming(true) : void saveFrozen(false)),
     },
-    isSaving: mutation.isPending,
+    isSaving,
     isConfirming: isConfirming && card.status === 'active',
     hasFreezeFailed,
     freezeCard: () => void saveFrozen(true),

@@ -9,19 +9,19 @@ import { QueryView } from '@/shared/ui/query-view';
 import { StackScreen } from '@/shared/ui/screen';
 import { showToast } from '@/shared/ui/toast';
 
-import { FreezeOfferSheet } from './freeze-offer-sheet';
+import { type FreezeOffer, FreezeOfferSheet } from './freeze-offer-sheet';
 
 export function DevicesScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const query = useDevices();
   const activeCards = useCards().data?.filter(({ status }) => status === 'active') ?? [];
   const [deviceToRevoke, setDeviceToRevoke] = useState<Device>();
-  const [revokedDeviceName, setRevokedDeviceName] = useState<string>();
+  const [freezeOffer, setFreezeOffer] = useState<FreezeOffer>();
 
   function handleRevoked(name: string): void {
     setDeviceToRevoke(undefined);
     if (activeCards.length > 0) {
-      setRevokedDeviceName(name);
+      setFreezeOffer({ deviceName: name, activeCards });
     } else {
       showToast({ type: 'success', message: t('devices.revoke.success', { name }) });
     }
@@ -43,12 +43,8 @@ export function DevicesScreen(): ReactElement {
           onClose={() => setDeviceToRevoke(undefined)}
         />
       ) : null}
-      {revokedDeviceName ? (
-        <FreezeOfferSheet
-          deviceName={revokedDeviceName}
-          activeCards={activeCards}
-          onClose={() => setRevokedDeviceName(undefined)}
-        />
+      {freezeOffer ? (
+        <FreezeOfferSheet {...freezeOffer} onClose={() => setFreezeOffer(undefined)} />
       ) : null}
     </StackScreen>
   );

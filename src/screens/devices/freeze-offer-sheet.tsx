@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Card, useSetCardFrozen } from '@/features/cards/card-queries';
+import type { Card } from '@/features/cards/card-queries';
+import { useSetCardFrozen } from '@/features/cards/freeze-queries';
 import { useErrorMessage } from '@/shared/api/error-message';
 import { formatCardLabel } from '@/shared/format/card-name';
 import { ConfirmationSheet } from '@/shared/ui/confirmation-sheet';
@@ -13,7 +14,10 @@ import { SupportCallButton } from '@/shared/ui/support-call-button';
 import { RowGroup } from '@/shared/ui/surface';
 import { showToast } from '@/shared/ui/toast';
 
-type FreezeOfferSheetProps = { deviceName: string; activeCards: Card[]; onClose(): void };
+/** `activeCards` are those at the time of the revocation: the list stays as they freeze. */
+export type FreezeOffer = { deviceName: string; activeCards: Card[] };
+
+type FreezeOfferSheetProps = FreezeOffer & { onClose(): void };
 
 /** Follows a revocation, which does not stop the wallet of a stolen phone from paying. */
 export function FreezeOfferSheet({
