@@ -35,11 +35,8 @@ export function createRefetchScheduler(queryClient: QueryClient): RefetchSchedul
 
   function refetchDueQueries(): void {
     timer = undefined;
-    // A refetch during a mutation would undo its optimistic update.
-    if (queryClient.isMutating() === 0) {
-      const dueQueries = takeDueQueries();
-      void queryClient.invalidateQueries({ predicate: (query) => dueQueries.has(query) });
-    }
+    const dueQueries = takeDueQueries();
+    void queryClient.invalidateQueries({ predicate: (query) => dueQueries.has(query) });
     startTimer();
   }
 
