@@ -12,7 +12,7 @@ export function getCardName(card: NamedCard): string {
 
 /** `Everyday 4821` */
 export function formatCardLabel(card: NamedCard): string {
-  return `${getCardName(card)} ${card.last4}`;
+  return `${getCardName(card)}\u00A0${card.last4}`;
 }
 
 /** `Everyday, ending in 4821`, for screen readers. */

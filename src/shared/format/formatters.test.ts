@@ -57,7 +57,7 @@ describe('dates', () => {
     'the 28th is the 28th in %s',
     (timeZone) => {
       expect(createFormatters({ language: 'en', timeZone }).formatDate('2027-01-28')).toBe(
-        'Jan 28',
+        'Jan\u00A028',
       );
     },
   );
@@ -76,6 +76,14 @@ describe('dates', () => {
     const instant = '2027-01-11T18:41:00Z';
     expect(normalizeSpaces(english.formatDateTime(instant))).toBe('Today, 10:41 AM');
     expect(french.formatDateTime(instant)).toBe('Hier, 19:41');
+  });
+
+  test.each([
+    ['2027-02-01', '1er févr.'],
+    ['2027-02-11', '11 févr.'],
+    ['2027-02-21', '21 févr.'],
+  ])('writes %s as %j in French', (date, expected) => {
+    expect(normalizeSpaces(french.formatDate(date))).toBe(expected);
   });
 
   test('formats a month', () => {

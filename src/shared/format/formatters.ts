@@ -12,6 +12,7 @@ import {
 } from './calendar-date';
 import { getDateFormat, getNumberFormat } from './intl-cache';
 import { formatAmountInput, formatForeignMoney, formatMoney, type MoneyOptions } from './money';
+import { preventLineBreaks } from './text';
 
 const DATE_STYLES = {
   short: { month: 'short', day: 'numeric' },
@@ -81,15 +82,20 @@ export function createFormatters({ language, timeZone }: Locale): Formatters {
 
   const formatDate: Formatters['formatDate'] = (date, style = 'short') => {
     const isCurrentYear = date.slice(0, 4) === getToday().slice(0, 4);
-    return formatUtcDate(date, {
+    const text = formatUtcDate(date, {
       ...DATE_STYLES[style],
       ...(!isCurrentYear && { year: 'numeric' }),
     });
+    // French writes the first of a month as an ordinal, which `Intl` does not.
+    const localText = language === 'fr' ? text.replace(/\b1\b/, '1er') : text;
+    return style === 'short' ? preventLineBreaks(localText) : localText;
   };
 
   const formatTime: Formatters['formatTime'] = (instant) =>
-    getDateFormat(languageTag, { timeZone, hour: 'numeric', minute: '2-digit' }).format(
-      new Date(instant),
+    preventLineBreaks(
+      getDateFormat(languageTag, { timeZone, hour: 'numeric', minute: '2-digit' }).format(
+        new Date(instant),
+      ),
     );
 
   return {
