@@ -45,11 +45,11 @@ test('each rule in the way is listed with its remedy', async () => {
   expect(screen.getByRole('button', { name: 'Edit limit' })).toBeOnTheScreen();
 });
 
-test('a known seller is checked by its own category', async () => {
+test('a known merchant is checked by its own category', async () => {
   await openCheck({ blockedCategories: ['restaurants'] });
   await typeText('Amount', '5');
-  await pressControl('radio', 'Seller');
-  await pressButton(/^Seller,/);
+  await pressControl('radio', 'Merchant');
+  await pressButton(/^Merchant,/);
   await pressControl('radio', /^Basalt Coffee/);
 
   await pressButton('Check');

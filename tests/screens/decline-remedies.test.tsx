@@ -71,7 +71,7 @@ test('a cancelled override no longer lets the retry through', async () => {
   const { server, card } = await openGasDecline();
   await pressButton('Allow once');
 
-  await pressButton('Cancel the exception');
+  await pressButton('Cancel this approval');
 
   expect(await screen.findByRole('button', { name: 'Allow once' })).toBeOnTheScreen();
   expect(await server.authorizePurchase(card, GAS_PURCHASE)).toMatchObject({ approved: false });

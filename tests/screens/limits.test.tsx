@@ -53,7 +53,7 @@ test('a new category limit appears in the list', async () => {
   expect(await screen.findByText('Up to $1,200.50 per transaction')).toBeOnTheScreen();
 });
 
-test('a seller is found in the history without its accents', async () => {
+test('a merchant is found in the history without its accents', async () => {
   const account = await createAccount();
   await account.server.postPurchase(account.card);
   await account.server.postPurchase(account.card, {
@@ -61,11 +61,11 @@ test('a seller is found in the history without its accents', async () => {
   });
   await renderApp(account);
   await pressButton('Add a limit');
-  await pressControl('radio', 'Seller');
+  await pressControl('radio', 'Merchant');
   await pressButton(/^Applies to/);
   await screen.findByRole('radio', { name: 'Basalt Coffee' });
 
-  await typeText('Search sellers', 'cafe');
+  await typeText('Search merchants', 'cafe');
   await waitFor(() =>
     expect(screen.queryByRole('radio', { name: 'Basalt Coffee' })).not.toBeOnTheScreen(),
   );

@@ -56,10 +56,10 @@ test('a build without maps shows the city', async () => {
   expect(screen.queryByRole('img')).not.toBeOnTheScreen();
 });
 
-test('an online purchase gets no pin at the seller’s office', async () => {
+test('an online purchase gets no pin at the merchant’s office', async () => {
   await openPurchase({ channel: 'online' });
 
-  expect(screen.getByText('Seller’s location: Portland, OR')).toBeOnTheScreen();
+  expect(screen.getByText('Merchant’s location: Portland, OR')).toBeOnTheScreen();
   expect(screen.queryByRole('img')).not.toBeOnTheScreen();
 });
 

@@ -123,7 +123,7 @@ test('a cancelled notice stays listed and can no longer be opened', async () => 
   await pressButton('Cancel this notice');
   await pressButton('Cancel notice');
 
-  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+  expect(await screen.findByText('Canceled')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^California/ })).not.toBeOnTheScreen();
 });
 

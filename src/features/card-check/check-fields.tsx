@@ -84,7 +84,7 @@ export function CheckFields({ cardId, form }: CheckFieldsProps): ReactElement {
       </Field>
       <SelectField
         label={t('form.place')}
-        placeholder={t(scopeType === 'category' ? 'form.homePlace' : 'form.sellerPlace')}
+        placeholder={t(scopeType === 'category' ? 'form.homePlace' : 'form.merchantPlace')}
         value={destination && getDestinationName(destination)}
         onPress={() => setOpenPicker('destination')}
       />

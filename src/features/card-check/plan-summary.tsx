@@ -14,7 +14,7 @@ import type { PlannedPurchase } from './card-check-query';
 
 interface PlanSummaryProps {
   plan: PlannedPurchase;
-  /** The seller that `plan.merchantId` names. */
+  /** The merchant that `plan.merchantId` names. */
   merchant: KnownMerchant | undefined;
 }
 

@@ -37,7 +37,7 @@ export function MerchantCard({ transaction }: { transaction: TransactionDetail }
 
   return (
     <RowGroup>
-      {/* An online seller's coordinates are its office, and a pin there would alarm. */}
+      {/* An online merchant's coordinates are its office, and a pin there would alarm. */}
       {map.isAvailable && !isOnline && lat !== null && lng !== null ? (
         <map.PinMap
           coordinate={{ lat, lng }}
@@ -49,7 +49,7 @@ export function MerchantCard({ transaction }: { transaction: TransactionDetail }
         <ListRow
           leading={<IconCircle icon="laptop-outline" tone="muted" size="sm" />}
           title={t('detail.onlinePurchase')}
-          subtitle={t('detail.sellerLocation', { locality })}
+          subtitle={t('detail.merchantLocation', { locality })}
         />
       ) : (
         <ListRow
@@ -69,7 +69,8 @@ export function MerchantCard({ transaction }: { transaction: TransactionDetail }
       {website ? (
         <ListRow
           leading={<IconCircle icon="globe-outline" tone="accent" size="sm" />}
-          title={website.host}
+          // Zero-width spaces let a long host wrap at a dot instead of inside a word.
+          title={website.host.replaceAll('.', '\u200B.')}
           accessibilityLabel={t('detail.openWebsite', { host: website.host })}
           onPress={() => openWebsite(website.url)}
         />

@@ -85,7 +85,7 @@ function OpenMerchantPicker({
   );
 }
 
-/** A searchable list of the sellers in a card's history, the most recently used first. */
+/** A searchable list of the merchants in a card's history, the most recently used first. */
 export function MerchantPicker(props: MerchantPickerProps): ReactElement | null {
   return props.visible ? <OpenMerchantPicker {...props} /> : null;
 }

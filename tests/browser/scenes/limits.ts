@@ -68,12 +68,12 @@ defineScene('limit-form-preview', async ({ page, preview, server }) => {
   await expect(page.getByText(/Would have declined \d/)).toBeVisible();
 });
 
-defineScene('limit-form-sellers', async ({ page, preview, server }) => {
+defineScene('limit-form-merchants', async ({ page, preview, server }) => {
   await preview.open(await arrangeDemoLimits(server));
   await pressButton(page, 'Add a limit');
-  await page.getByRole('radio', { name: 'Seller' }).click();
+  await page.getByRole('radio', { name: 'Merchant', exact: true }).click();
   await pressButton(page, /^Applies to/);
-  await expect(page.getByLabel('Search sellers')).toBeVisible();
+  await expect(page.getByLabel('Search merchants')).toBeVisible();
   await waitForContent(page);
 });
 

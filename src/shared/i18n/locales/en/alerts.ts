@@ -6,7 +6,7 @@ export default {
   },
   dispute: 'Don’t recognize this?',
   inbox: {
-    settings: 'Alert settings',
+    settings: 'Alert preferences',
     markAllRead: 'Mark all as read',
     unread: 'Unread',
     needsAnswer: 'Needs your answer',
@@ -57,7 +57,7 @@ export default {
     freezeHint: '“Not me” freezes your card right away.',
     changeToNotMine: 'Actually, it wasn’t me',
     changeToMine: 'It was me after all',
-    unknownDevice: 'Unnamed device',
+    unknownDevice: 'Unknown device',
     recentPurchases: 'Recent purchases',
     otherPurchases: 'Check your other purchases',
     noOtherPurchases: 'There are no purchases to check.',
@@ -75,7 +75,7 @@ export default {
       activeTitle: 'You reported this',
       activeMessage: 'Your card is no longer frozen. Call us if you still need a new card.',
       closedTitle: 'This card is closed',
-      closedMessage: 'It can’t be used any more. Call us about any charge you didn’t make.',
+      closedMessage: 'It can’t be used anymore. Call us about any charge you didn’t make.',
       freezeAgain: 'Freeze again',
     },
     failure: {

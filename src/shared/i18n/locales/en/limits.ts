@@ -6,7 +6,7 @@ export default {
   empty: {
     title: 'No limits yet',
     message:
-      'Cap what this card spends at one seller or type of merchant. We warn you at 80% and decline anything over.',
+      'Cap what this card spends at one merchant or merchant type. We warn you at 80% and decline anything over.',
     action: 'Set a limit',
   },
   summary: {
@@ -18,7 +18,7 @@ export default {
     reached_one: '{{count}} limit reached',
     reached_other: '{{count}} limits reached',
   },
-  scopeTypes: { category: 'Merchant type', merchant: 'Seller' },
+  scopeTypes: { category: 'Merchant type', merchant: 'Merchant' },
   periods: { perTxn: 'Per transaction', daily: 'Daily', monthly: 'Monthly' },
   terms: {
     perTxn: 'Up to {{limit}} per transaction',
@@ -38,7 +38,7 @@ export default {
     editTitle: 'Edit limit',
     scopeType: 'Kind of limit',
     scope: 'Applies to',
-    placeholders: { category: 'Choose a merchant type', merchant: 'Choose a seller' },
+    placeholders: { category: 'Choose a merchant type', merchant: 'Choose a merchant' },
     scopeRequired: 'Choose what this limit applies to.',
     period: 'Period',
     periodHints: {
@@ -51,9 +51,9 @@ export default {
     saved: 'Limit saved.',
   },
   merchantPicker: {
-    search: 'Search sellers',
-    emptyTitle: 'No sellers yet',
-    emptyMessage: 'A seller appears here after your first purchase there with this card.',
+    search: 'Search merchants',
+    emptyTitle: 'No merchants yet',
+    emptyMessage: 'A merchant appears here after your first purchase there with this card.',
   },
   preview: {
     declined_one: 'Would have declined {{count}} purchase',

@@ -53,7 +53,7 @@ export default {
     logo: '{{name}} logo',
     map: 'Map showing {{name}} in {{locality}}',
     onlinePurchase: 'Online purchase',
-    sellerLocation: 'Seller’s location: {{locality}}',
+    merchantLocation: 'Merchant’s location: {{locality}}',
     noLocation: 'The merchant gave no address.',
     call: 'Call {{phoneNumber}}',
     openWebsite: 'Open {{host}}',

@@ -15,7 +15,7 @@ export default {
   groups: { cardholder: 'Your trips', issuer: 'Filed for you', past: 'Past' },
   issuerFootnote: 'Call us to change these notices.',
   filedByIssuer: 'Filed by us',
-  statuses: { scheduled: 'Scheduled', active: 'Active', ended: 'Ended', cancelled: 'Cancelled' },
+  statuses: { scheduled: 'Scheduled', active: 'Active', ended: 'Ended', cancelled: 'Canceled' },
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
   countdown_one: 'Starts tomorrow',
@@ -62,7 +62,7 @@ export default {
       'If your card is limited to your region or to the US, purchases at these destinations will be declined again.',
     confirm: 'Cancel notice',
     keep: 'Keep notice',
-    done: 'Travel notice cancelled.',
+    done: 'Travel notice canceled.',
   },
   check: {
     saved: 'Notice saved',

@@ -74,7 +74,10 @@ export default {
   otherDevice: 'This card is in a wallet on another device, but not on this phone.',
   tips: {
     pay: { title: 'Tap to pay', message: 'Hold your phone near the reader.' },
-    privacy: { title: 'Your number stays private', message: 'Sellers never see your card number.' },
+    privacy: {
+      title: 'Your number stays private',
+      message: 'Merchants never see your card number.',
+    },
     controls: { title: 'Your controls still apply', message: 'Limits and freezing work here too.' },
   },
   codeMessage:

@@ -6,7 +6,7 @@ export default {
   },
   dispute: 'Achat inconnu\u00A0?',
   inbox: {
-    settings: 'Réglages des alertes',
+    settings: 'Préférences d’alerte',
     markAllRead: 'Tout marquer comme lu',
     unread: 'Non lue',
     needsAnswer: 'Réponse attendue',
@@ -52,14 +52,14 @@ export default {
         'Votre carte a été ajoutée à un portefeuille et peut payer depuis l’appareil ci-dessous.',
       near: 'Il restait {{amount}} après cet achat. Tout dépassement est refusé.',
       reached: 'Cet achat a épuisé le plafond. Tout dépassement est refusé.',
-      exceeded: 'Un achat a été débité pour plus que le montant accepté, ou sans notre accord.',
+      exceeded: 'Un débit a dépassé le montant accepté, ou a eu lieu sans notre accord.',
     },
     mine: 'C’était moi',
     notMine: 'Pas moi',
     freezeHint: '«\u00A0Pas moi\u00A0» gèle aussitôt votre carte.',
     changeToNotMine: 'En fait, ce n’était pas moi',
     changeToMine: 'Finalement, c’était moi',
-    unknownDevice: 'Appareil sans nom',
+    unknownDevice: 'Appareil inconnu',
     recentPurchases: 'Achats récents',
     otherPurchases: 'Vérifiez vos autres achats',
     noOtherPurchases: 'Aucun achat à vérifier.',
@@ -78,7 +78,7 @@ export default {
       activeTitle: 'Vous l’avez signalé',
       activeMessage:
         'Votre carte n’est plus gelée. Appelez-nous s’il vous faut une nouvelle carte.',
-      closedTitle: 'Cette carte est résiliée',
+      closedTitle: 'Cette carte est clôturée',
       closedMessage:
         'Elle ne peut plus servir. Appelez-nous pour tout achat que vous n’avez pas fait.',
       freezeAgain: 'Geler de nouveau',
@@ -109,13 +109,13 @@ export default {
   preferences: {
     security: 'Sécurité',
     suspicious: 'Activité suspecte',
-    suspiciousDescription: 'Toujours activé, pour vous protéger',
+    suspiciousDescription: 'Toujours signalée, pour vous protéger',
     securityFootnote:
-      'Nous vous signalons aussi toujours un nouveau portefeuille, un plafond proche et un contrôle qui n’a pas pu s’appliquer.',
+      'Nous vous signalons aussi toujours un nouveau portefeuille, un plafond bientôt atteint et un contrôle qui n’a pas pu s’appliquer.',
     optional: 'Achats',
     everyPurchase: 'Chaque achat',
-    everyPurchaseDescription: 'Dès que votre carte sert',
-    aboveAmount: 'Gros achats',
+    everyPurchaseDescription: 'Dès que votre carte est utilisée',
+    aboveAmount: 'Achats importants',
     aboveAmountDescription: 'Au-delà du montant de votre choix',
     aboveAmountValue: 'Plus de {{amount}}',
     aboveAmountCovered: 'Compris dans chaque achat',
@@ -133,9 +133,9 @@ export default {
     activityChannel: 'Activité de la carte',
     enable: 'Activer les notifications',
     undetermined: {
-      title: 'Sachez-le à l’instant',
+      title: 'Des alertes en temps réel',
       message:
-        'Recevez une notification quand un achat semble inhabituel, et réagissez d’un geste.',
+        'Recevez une notification quand un achat semble inhabituel, et gelez votre carte d’un geste.',
     },
     denied: {
       title: 'Notifications désactivées',

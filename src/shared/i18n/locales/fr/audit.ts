@@ -57,7 +57,7 @@ export default {
     blocked: 'Blocage : {{names}}',
     unblocked: 'Déblocage : {{names}}',
     online: { on: 'Achats en ligne activés', off: 'Achats en ligne désactivés' },
-    international: { on: 'International activé', off: 'International désactivé' },
+    international: { on: 'Achats à l’étranger activés', off: 'Achats à l’étranger désactivés' },
     responses: { mine: 'C’était moi', notMine: 'Pas moi' },
   },
 };

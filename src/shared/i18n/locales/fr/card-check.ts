@@ -1,7 +1,7 @@
 export default {
   title: 'Tester un achat',
   reasons: {
-    closed: 'cette carte est fermée',
+    closed: 'cette carte est clôturée',
     frozen: 'cette carte est gelée',
     frozenThen: 'votre carte était gelée',
     merchant: 'vous avez bloqué ce commerçant',
@@ -10,7 +10,7 @@ export default {
     region: 'hors de votre région',
     nearPhone: 'trop loin de votre téléphone',
     category: 'vous avez bloqué {{merchants}}',
-    perTxn: 'plafond par opération dépassé',
+    perTxn: 'plafond par achat dépassé',
     daily: 'plafond quotidien dépassé',
     monthly: 'plafond mensuel dépassé',
   },
@@ -19,7 +19,7 @@ export default {
     unknownState: 'Le commerçant n’a pas indiqué son État.',
     nearPhone: 'Distance : {{distance}}. Votre rayon : {{radius}}.',
     categoryLimit: 'Plafond {{category}}',
-    merchantLimit: 'Plafond de ce commerçant',
+    merchantLimit: 'Plafond chez ce commerçant',
     perTxn: '{{limit}} : {{total}} ; cet achat était de {{amount}}',
     period: '{{limit}} : {{used}} utilisés sur {{total}} ; cet achat était de {{amount}}',
     perTxnPlanned: '{{limit}} : {{total}} ; cet achat est de {{amount}}',
@@ -54,7 +54,7 @@ export default {
     incrementHeading: 'Supplément refusé : {{reason}}',
     noMoneyMoved: 'Aucun montant n’a été débité.',
     withoutRule: 'Refusé',
-    byIssuer: 'Refusé par votre banque',
+    byIssuer: 'Refusé par l’émetteur de la carte',
     byIssuerMessage:
       'Vos contrôles n’y sont pour rien. Il peut s’agir de votre solde ou d’une vérification de sécurité.',
   },
@@ -64,7 +64,7 @@ export default {
     terms:
       '{{merchant}} peut débiter jusqu’à {{amount}}, une seule fois. Un pourboire ou le montant final du carburant peut s’y ajouter.',
     remaining: 'Encore {{time}}',
-    cancel: 'Annuler l’exception',
+    cancel: 'Annuler l’autorisation',
     used: 'L’achat est passé',
     usedMessage: 'Vos contrôles s’appliquent de nouveau.',
   },
@@ -78,11 +78,11 @@ export default {
     channel: 'Mode de paiement',
     place: 'Lieu',
     homePlace: 'Près de chez vous',
-    sellerPlace: 'Lieu de votre dernier achat',
+    merchantPlace: 'Lieu de votre dernier achat',
     date: 'Date',
     submit: 'Vérifier',
   },
-  channels: { inPerson: 'Sur place', online: 'En ligne', atm: 'Retrait' },
+  channels: { inPerson: 'En personne', online: 'En ligne', atm: 'Retrait' },
   result: {
     approved: 'Rien ne s’y oppose',
     approvedMessage: 'Vos contrôles et vos plafonds permettent cet achat.',

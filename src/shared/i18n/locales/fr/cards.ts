@@ -66,7 +66,7 @@ export default {
   },
   entryDescriptions: {
     controls: 'Où elle fonctionne',
-    limits: 'Combien elle dépense',
+    limits: 'Ce qu’elle peut dépenser',
     recurring: 'Vos abonnements',
     travel: 'Vos déplacements',
   },

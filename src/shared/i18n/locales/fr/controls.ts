@@ -51,7 +51,7 @@ export default {
       foregroundOnly: {
         title: 'Position actualisée seulement dans Alder',
         message:
-          'Si vous quittez le rayon sans ouvrir Alder, vos propres achats peuvent être refusés. Réglez la localisation sur « Toujours » pour l’actualiser même quand l’app est fermée.',
+          'Si vous quittez le rayon sans ouvrir Alder, vos propres achats peuvent être refusés. Réglez la localisation sur « Toujours » pour l’actualiser même quand l’application est fermée.',
       },
       approximate: {
         title: 'Votre position est approximative',
@@ -107,7 +107,7 @@ export default {
       'C’est le type du commerce qui compte, pas l’article : un en-cas en station-service relève du carburant.',
   },
   subscriptions: {
-    declined: 'Refusera {{charges}}.',
+    declined: 'Refus à venir : {{charges}}.',
     charge: '{{merchant}} ({{amount}}, {{date}})',
     others_one: '{{count}} autre abonnement',
     others_other: '{{count}} autres abonnements',
@@ -115,7 +115,7 @@ export default {
   merchants: {
     title: 'Commerçants bloqués',
     emptyTitle: 'Aucun commerçant bloqué',
-    emptyMessage: 'Bloquez-en un depuis l’une de ses transactions.',
+    emptyMessage: 'Bloquez-en un depuis l’une de ses opérations.',
     footnote: 'Bloquer ne résilie ni abonnement ni contrat.',
     blockedSince: 'Depuis le {{date}}',
     isBlocked: 'Ses paiements sont refusés',

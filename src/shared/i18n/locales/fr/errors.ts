@@ -5,16 +5,18 @@ export default {
   codes: {
     stale_version: 'Ces contrôles sont modifiés sur un autre téléphone. Veuillez réessayer.',
     limit_exists: 'Ce plafond existe déjà. Modifiez-le ou choisissez une autre période.',
-    too_many_limits: 'Cette carte a le maximum de plafonds. Supprimez-en un pour continuer.',
+    too_many_limits:
+      'Cette carte a atteint le nombre maximal de plafonds. Supprimez-en un pour continuer.',
     unknown_category: 'Choisissez un type de commerce dans la liste.',
     unknown_merchant: 'Choisissez un commerçant chez qui cette carte a déjà servi.',
     travel_end_before_start: 'Le dernier jour ne peut pas précéder le premier.',
-    travel_start_in_past: 'Le premier jour ne peut pas être passé.',
-    travel_end_in_past: 'Le dernier jour ne peut pas être passé.',
+    travel_start_in_past: 'Le premier jour ne peut pas être dans le passé.',
+    travel_end_in_past: 'Le dernier jour ne peut pas être dans le passé.',
     travel_too_long: 'Un avis couvre 180 jours au plus. Ajoutez-en un second pour la suite.',
     travel_notice_closed: 'Cet avis est terminé ou annulé. Il ne peut plus être modifié.',
     travel_notice_read_only: 'Nous avons déposé cet avis pour vous. Appelez-nous pour le modifier.',
-    too_many_travel_notices: 'Cette carte a le maximum d’avis. Annulez-en un pour continuer.',
+    too_many_travel_notices:
+      'Cette carte a atteint le nombre maximal d’avis. Annulez-en un pour continuer.',
     network: 'Alder est injoignable. Vérifiez votre connexion et réessayez.',
     timeout: 'La réponse tarde trop. Veuillez réessayer.',
     unexpected_response: 'Alder est indisponible pour le moment. Réessayez dans un instant.',
@@ -35,9 +37,11 @@ export default {
     card_not_verified:
       'Ces informations ne correspondent à aucune de vos cartes. Vérifiez-les et réessayez.',
     card_closed: 'Cette carte est clôturée et ne peut plus être modifiée.',
+    not_overridable:
+      'Ce refus ne vient ni de vos contrôles ni de vos plafonds. Il ne peut pas être levé ici.',
     card_not_active: 'Cette carte n’est pas active.',
     verification_required: 'Confirmez d’abord votre identité avec un nouveau code.',
-    processor_unavailable: 'Le réseau de cartes ne répond pas. Réessayez dans un instant.',
+    processor_unavailable: 'Le réseau de paiement ne répond pas. Réessayez dans un instant.',
     server_busy: 'Alder est très sollicité. Réessayez dans un instant.',
     too_large: 'Votre saisie est trop longue.',
   },

@@ -6,12 +6,12 @@ export default {
   refund: 'Remboursement',
   recurring: 'Récurrent',
   status: { pending: 'En attente', posted: 'Comptabilisé', declined: 'Refusé', reversed: 'Annulé' },
-  channels: { inPerson: 'En personne', online: 'En ligne', atm: 'Distributeur' },
+  channels: { inPerson: 'En personne', online: 'En ligne', atm: 'Retrait' },
   declineReasons: {
     closed: 'Carte clôturée',
     frozen: 'Carte gelée',
     merchant: 'Commerçant bloqué',
-    channel: 'En ligne ou étranger désactivé',
+    channel: 'Achat en ligne ou à l’étranger bloqué',
     location: 'Hors de votre zone',
     category: 'Blocage\u00A0: {{category}}',
     limit: 'Plafond dépassé',
@@ -19,7 +19,7 @@ export default {
   },
   filters: {
     all: 'Filtres',
-    open: 'Filtres, nombre appliqué\u00A0: {{total}}',
+    open: 'Filtres actifs\u00A0: {{total}}',
     category: 'Catégorie',
     dates: 'Dates',
     status: 'Statut',
@@ -36,7 +36,7 @@ export default {
   totals: {
     spent: 'Total dépensé',
     pending: 'Total en attente',
-    plusPending: 'Plus {{amount}} en attente',
+    plusPending: '+ {{amount}} en attente',
   },
   empty: {
     title: 'Aucune opération',
@@ -54,7 +54,7 @@ export default {
     logo: 'Logo de {{name}}',
     map: 'Plan situant {{name}}\u00A0: {{locality}}',
     onlinePurchase: 'Achat en ligne',
-    sellerLocation: 'Siège du vendeur\u00A0: {{locality}}',
+    merchantLocation: 'Siège du commerçant\u00A0: {{locality}}',
     noLocation: 'Le commerçant n’a pas fourni d’adresse.',
     call: 'Appeler le {{phoneNumber}}',
     openWebsite: 'Ouvrir {{host}}',

@@ -62,7 +62,7 @@ export default {
         'Elle reste dans {{wallet}}, mais les paiements sont refusés tant qu’elle est gelée.',
     },
     closed: {
-      title: 'Cette carte est fermée',
+      title: 'Cette carte est clôturée',
       message: 'Elle ne peut plus payer. Associez sa remplaçante, puis ajoutez-la au portefeuille.',
     },
     offline: {
@@ -83,7 +83,7 @@ export default {
     },
     controls: {
       title: 'Vos contrôles s’appliquent',
-      message: 'Vos limites et le gel aussi.',
+      message: 'Vos plafonds et le gel aussi.',
     },
   },
   codeMessage:
