@@ -59,18 +59,16 @@ export function AlertList({ alerts, query }: AlertListProps): ReactElement {
       renderItem={renderAlert}
       ListHeaderComponent={<PushNotice className="pb-3" />}
       ListEmptyComponent={
-        <View className="pt-10">
-          <EmptyState
-            icon="notifications"
-            title={t('inbox.emptyTitle')}
-            message={t('inbox.emptyMessage')}
-            action={{
-              label: t('inbox.emptyAction'),
-              variant: 'secondary',
-              onPress: () => navigation.navigate('AlertPreferences'),
-            }}
-          />
-        </View>
+        <EmptyState
+          icon="notifications"
+          title={t('inbox.emptyTitle')}
+          message={t('inbox.emptyMessage')}
+          action={{
+            label: t('inbox.emptyAction'),
+            variant: 'secondary',
+            onPress: () => navigation.navigate('AlertPreferences'),
+          }}
+        />
       }
     />
   );

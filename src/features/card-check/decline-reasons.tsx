@@ -6,6 +6,7 @@ import { Button, ButtonRow } from '@/shared/ui/button';
 import { Icon } from '@/shared/ui/icon';
 import { Surface } from '@/shared/ui/surface';
 import { Text } from '@/shared/ui/text';
+import { useStackedLayout } from '@/shared/ui/use-stacked-layout';
 import { type RuleViolation, useViolationText } from '@/shared/violations/use-violation-text';
 
 import { useRemedy } from './use-remedy';
@@ -27,6 +28,7 @@ export function DeclineReasons({
   primaryAction,
 }: DeclineReasonsProps): ReactElement {
   const { t } = useTranslation('cardCheck');
+  const isStacked = useStackedLayout();
   const texts = violations.map(useViolationText());
   const remedies = new Map(violations.map(useRemedy(cardId)).map((item) => [item.key, item]));
   const headingKey = isIncrement ? 'decline.incrementHeading' : 'decline.heading';
@@ -35,7 +37,7 @@ export function DeclineReasons({
     <Surface tone="danger" className="gap-3 p-4">
       {texts.map(({ reason, title, detail }, index) => (
         <View key={index} accessible className="flex-row gap-2.5">
-          <Icon name="close-circle" size={19} tone="danger" />
+          {isStacked ? null : <Icon name="close-circle" size={19} tone="danger" />}
           <View className="flex-1 gap-0.5">
             <Text variant="headline">{index === 0 ? t(headingKey, { reason }) : title}</Text>
             {detail ? <Text variant="footnote">{detail}</Text> : null}

@@ -43,7 +43,7 @@ export function CardLinkFields({
       </View>
       <CardDetailsFields form={state.form} onSubmit={() => state.submitForm(onLinked)} />
       <View className="flex-row gap-2 px-0.5">
-        <Icon name="lock-closed" size={15} tone="muted" />
+        <Icon inline name="lock-closed" size={15} tone="muted" />
         <Text variant="footnote" className="flex-1">
           {t('link.privacy')}
         </Text>

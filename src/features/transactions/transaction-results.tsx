@@ -86,7 +86,7 @@ export function TransactionResults({
             query={query}
             pages={pages}
             header={hasTotals && !isEmpty ? <FilterTotals filter={filter} /> : null}
-            emptyState={<View className="pt-12">{emptyState}</View>}
+            emptyState={emptyState}
             onRefresh={refreshTransactions}
           />
         </View>

@@ -29,7 +29,7 @@ export function Badge({ label, icon, tone = 'muted', outlined = false }: BadgePr
         className="flex-row items-center gap-1 px-2.5 py-1"
         style={{ backgroundColor: applyOpacity(colors[tone], TINT_OPACITY) }}
       >
-        {icon ? <Icon name={icon} size={13} tone={tone} /> : null}
+        {icon ? <Icon inline name={icon} size={13} tone={tone} /> : null}
         <Text variant="label" tone={tone} className="shrink">
           {label}
         </Text>

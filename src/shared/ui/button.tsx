@@ -57,7 +57,9 @@ export function Button({
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-control border py-2 active:opacity-70 ${sizeClass} ${variantClass} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       {loading ? <ActivityIndicator aria-hidden size="small" color={colors[tone]} /> : null}
-      {icon && !loading ? <Icon name={icon} size={size === 'md' ? 18 : 16} tone={tone} /> : null}
+      {icon && !loading ? (
+        <Icon inline name={icon} size={size === 'md' ? 18 : 16} tone={tone} />
+      ) : null}
       <Text
         variant={size === 'md' ? 'headline' : 'label'}
         tone={tone}

@@ -41,7 +41,7 @@ export function Chip({
       <View
         className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-tile border px-3.5 py-1 ${selected ? 'border-accent bg-accent/10' : 'border-border bg-card'}`}
       >
-        {icon ? <Icon name={icon} size={15} tone={tone} /> : null}
+        {icon ? <Icon inline name={icon} size={15} tone={tone} /> : null}
         <Text
           variant="label"
           weight={selected ? 'semibold' : 'medium'}
@@ -50,7 +50,7 @@ export function Chip({
         >
           {label}
         </Text>
-        {trailingIcon ? <Icon name={trailingIcon} size={15} tone={tone} /> : null}
+        {trailingIcon ? <Icon inline name={trailingIcon} size={15} tone={tone} /> : null}
       </View>
     </Pressable>
   );

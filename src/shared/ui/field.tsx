@@ -39,7 +39,7 @@ export function Field({
       {children}
       {error ? (
         <View accessible role="alert" className="flex-row gap-1.5 px-0.5">
-          <Icon name="alert-circle" size={16} tone="danger" />
+          <Icon inline name="alert-circle" size={16} tone="danger" />
           <Text variant="footnote" tone="danger" className="flex-1">
             {error}
           </Text>

@@ -1,8 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { applyOpacity } from '@/shared/theme/color';
 import { spacing } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/use-theme';
 
 import { ConnectivityBanner } from './connectivity-banner';
 import { useIsOnline } from './use-is-online';
@@ -17,6 +20,24 @@ export interface ScreenFrameProps extends PropsWithChildren {
   updatedAt?: number;
   /** Buttons pinned above the keyboard and the home indicator. */
   footer?: ReactNode;
+}
+
+/** Fades content that scrolls under a pinned footer. At the end it covers only the padding. */
+function FooterFade(): ReactElement {
+  const { background } = useTheme().colors;
+  return (
+    <LinearGradient
+      colors={[applyOpacity(background, 0), background]}
+      style={{
+        position: 'absolute',
+        top: -spacing.gutter,
+        left: 0,
+        right: 0,
+        height: spacing.gutter,
+        pointerEvents: 'none',
+      }}
+    />
+  );
 }
 
 /** Safe areas, keyboard avoidance, offline banner, gutter and gap of every screen. */
@@ -71,6 +92,7 @@ export function ScreenFrame({
         )}
         {hasPinnedFooter ? (
           <View className="gap-2 px-5 pt-3" style={{ paddingBottom: spacing.gap + bottomInset }}>
+            <FooterFade />
             {footer}
           </View>
         ) : null}

@@ -24,6 +24,8 @@ export function ScreenList<Item>({ onRefresh, ...props }: ScreenListProps<Item>)
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={{
+          // Lets an empty state center itself, as it does on a screen without a list.
+          flexGrow: props.data?.length ? 0 : 1,
           paddingHorizontal: spacing.gutter,
           paddingBottom: spacing.gutter + bottomInset,
         }}

@@ -49,7 +49,7 @@ export default {
   lastUpdated: 'Last updated: {{time}}',
   offline: {
     title: 'You’re offline',
-    callToFreeze: 'To freeze a card, call us.',
+    callToFreeze: 'To freeze a card, call\u00A0us.',
     olderItems: 'Older items will load when you’re back online.',
     noCacheTitle: 'Not available offline',
     noCacheMessage: 'This will load as soon as you’re back online.',

@@ -49,7 +49,7 @@ export default {
   lastUpdated: 'Mise à jour : {{time}}',
   offline: {
     title: 'Vous êtes hors ligne',
-    callToFreeze: 'Pour geler une carte, appelez-nous.',
+    callToFreeze: 'Appelez pour geler une carte.',
     olderItems: 'La suite s’affichera dès le retour de la connexion.',
     noCacheTitle: 'Indisponible hors ligne',
     noCacheMessage: 'Le contenu s’affichera dès le retour de la connexion.',
