@@ -2,30 +2,34 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { joinDetails } from '@/shared/format/text';
+import { capitalizeText, joinDetails } from '@/shared/format/text';
 import { useFormatters } from '@/shared/format/use-formatters';
 import { Badge } from '@/shared/ui/badge';
 import { RowContent } from '@/shared/ui/list-row';
 import { MerchantAvatar } from '@/shared/ui/merchant-avatar';
 import { Money } from '@/shared/ui/money';
 import { Text } from '@/shared/ui/text';
-import { useStackedLayout } from '@/shared/ui/use-stacked-layout';
+import { MIN_WIDE_ROW_WIDTH, useStackedLayout } from '@/shared/ui/use-stacked-layout';
 
 import type { RecurringItem } from './recurring-queries';
 
-function useScheduleText({ latestCharge, nextExpectedAt, ...item }: RecurringItem): string {
+/** Returns the main line of the schedule, then the date of the last charge if it is separate. */
+function useScheduleParts({ latestCharge, nextExpectedAt, ...item }: RecurringItem): string[] {
   const { t } = useTranslation('recurring');
   const { formatDate, formatMoney, getLocalDate, getToday } = useFormatters();
-  if (!latestCharge) return t('noCharge');
+  if (!latestCharge) return [t('noCharge')];
 
   const lastDate = formatDate(getLocalDate(latestCharge.occurredAt));
   if (!nextExpectedAt || !item.isActive || item.isBlocked) {
-    return t('lastCharge', { amount: formatMoney(latestCharge.amountCents), date: lastDate });
+    // The row's amount column already shows `expectedAmountCents`.
+    return latestCharge.amountCents === item.expectedAmountCents
+      ? [t('lastChargeDate', { date: lastDate })]
+      : [t('lastCharge', { amount: formatMoney(latestCharge.amountCents), date: lastDate })];
   }
-  return joinDetails(
+  return [
     t(nextExpectedAt < getToday() ? 'dueDate' : 'nextDate', { date: formatDate(nextExpectedAt) }),
     t('lastDate', { date: lastDate }),
-  );
+  ];
 }
 
 interface RecurringRowProps {
@@ -37,7 +41,9 @@ export function RecurringRow({ item, onPress }: RecurringRowProps): ReactElement
   const { t } = useTranslation('recurring');
   const { formatMoney } = useFormatters();
   const isStacked = useStackedLayout();
-  const schedule = useScheduleText(item);
+  const isNarrow = useStackedLayout(MIN_WIDE_ROW_WIDTH);
+  const scheduleParts = useScheduleParts(item);
+  const schedule = joinDetails(...scheduleParts);
   const { merchant, expectedAmountCents, priceRiseCents, isActive } = item;
   const frequency = item.frequency && t(`frequencies.${item.frequency}`);
   const storedLabel = item.storesCard && t('cardStored');
@@ -56,7 +62,7 @@ export function RecurringRow({ item, onPress }: RecurringRowProps): ReactElement
       <View className="flex-row items-center gap-3">
         <RowContent
           title={merchant.name}
-          subtitle={schedule}
+          subtitle={isNarrow ? scheduleParts.map(capitalizeText).join('\n') : schedule}
           leading={<MerchantAvatar logoUrl={merchant.logoUrl} category={item.category} />}
           value={
             expectedAmountCents === null ? null : (

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinDetails } from '@/shared/format/text';
 import { useFormatters } from '@/shared/format/use-formatters';
 import { Badge } from '@/shared/ui/badge';
 import { MerchantAvatar } from '@/shared/ui/merchant-avatar';
 import { Skeleton, SkeletonRows } from '@/shared/ui/skeleton';
 import { Text } from '@/shared/ui/text';
+import { useDetailsJoiner } from '@/shared/ui/use-details-joiner';
 
 import { TransactionAmount } from './transaction-amount';
 import type { Transaction } from './transaction-queries';
@@ -30,6 +30,7 @@ export function TransactionHeading({
 }: TransactionHeadingProps): ReactElement {
   const { t } = useTranslation('transactions');
   const { formatDateTime } = useFormatters();
+  const joinDetails = useDetailsJoiner();
   const { merchant, category, occurredAt, status } = transaction;
   return (
     <View className="items-center gap-0.5 pb-1">

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { TransactionAmount } from '@/features/transactions/transaction-amount';
 import type { Transaction } from '@/features/transactions/transaction-queries';
 import { useDestinationName } from '@/shared/destinations/destinations';
-import { joinDetails } from '@/shared/format/text';
 import { useFormatters } from '@/shared/format/use-formatters';
 import { useAdapters } from '@/shared/platform/adapters';
 import { ListRow } from '@/shared/ui/list-row';
 import { MerchantAvatar } from '@/shared/ui/merchant-avatar';
 import { RowGroup } from '@/shared/ui/surface';
 import { Text } from '@/shared/ui/text';
+import { useDetailsJoiner } from '@/shared/ui/use-details-joiner';
+import { MIN_WIDE_ROW_WIDTH } from '@/shared/ui/use-stacked-layout';
 
 const MAP_HEIGHT = 170;
 
@@ -27,6 +28,7 @@ export function AlertTransaction({ transaction, pinTone }: AlertTransactionProps
   const { map } = useAdapters();
   const { formatDateTime } = useFormatters();
   const getDestinationName = useDestinationName();
+  const joinDetails = useDetailsJoiner(MIN_WIDE_ROW_WIDTH);
   const navigation = useNavigation();
   const { id, cardId, merchant, category, status, city, region, country, lat, lng } = transaction;
   const isOnline = transaction.channel === 'online';

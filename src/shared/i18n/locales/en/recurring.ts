@@ -11,6 +11,7 @@ export default {
   dueDate: 'Was due {{date}}',
   lastDate: 'last {{date}}',
   lastCharge: 'Last charge {{amount}}, {{date}}',
+  lastChargeDate: 'Last charge {{date}}',
   noCharge: 'No charges yet',
   cardStored: 'Card stored',
   priceRise: 'Up {{amount}}',
