@@ -6,7 +6,8 @@ import type { Tone } from '@/shared/theme/tokens';
 import { Icon } from '@/shared/ui/icon';
 import { IconCircle } from '@/shared/ui/icon-circle';
 import { ListRow } from '@/shared/ui/list-row';
-import { PressableSurface, RowGroup } from '@/shared/ui/surface';
+import { Skeleton } from '@/shared/ui/skeleton';
+import { PressableSurface, RowGroup, Surface } from '@/shared/ui/surface';
 import { Text } from '@/shared/ui/text';
 import { useStackedLayout } from '@/shared/ui/use-stacked-layout';
 
@@ -18,6 +19,22 @@ export interface SummaryEntry {
   /** Says what the entry is for while `summary` is unavailable. */
   description: string;
   onPress: () => void;
+}
+
+const SKELETON_ENTRY_COUNT = 4;
+
+export function SummaryGridSkeleton(): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {Array.from({ length: SKELETON_ENTRY_COUNT }, (_, index) => (
+        <Surface key={index} className="grow basis-2/5 gap-2.5 p-4">
+          <Skeleton className="mb-1 h-8 w-8 rounded-full" />
+          <Skeleton className="h-3.5 w-1/2 rounded-full" />
+          <Skeleton className="h-2.5 w-4/5 rounded-full" />
+        </Surface>
+      ))}
+    </View>
+  );
 }
 
 /** Entries to a card's settings in two columns, or as rows at large font scales. */

@@ -20,7 +20,7 @@ export function AlertsScreen({ navigation }: StackScreenProps<'Alerts'>): ReactE
       updatedAt={query.dataUpdatedAt}
       action={
         <IconButton
-          icon="options-outline"
+          icon="settings-outline"
           accessibilityLabel={t('inbox.settings')}
           onPress={() => navigation.navigate('AlertPreferences')}
         />

@@ -6,6 +6,7 @@ import { useCard } from '@/features/cards/card-queries';
 import { CardTile, CardTileSkeleton } from '@/features/cards/card-tile';
 import { ClosedCardNotice } from '@/features/cards/closed-card-notice';
 import { NicknameSheet } from '@/features/cards/nickname-sheet';
+import { SummaryGridSkeleton } from '@/features/cards/summary-grid';
 import { getCardName } from '@/shared/format/card-name';
 import type { StackScreenProps } from '@/shared/routes/routes';
 import { EmptyState } from '@/shared/ui/empty-state';
@@ -13,6 +14,7 @@ import { IconButton } from '@/shared/ui/icon-button';
 import { QueryView } from '@/shared/ui/query-view';
 import { StackScreen } from '@/shared/ui/screen';
 import { SkeletonRows } from '@/shared/ui/skeleton';
+import { SupportCallButton } from '@/shared/ui/support-call-button';
 import { useIsOnline } from '@/shared/ui/use-is-online';
 
 import { EntryRows } from './entry-rows';
@@ -51,7 +53,8 @@ export function CardDetailScreen({
           <>
             <CardTileSkeleton />
             <SkeletonRows rowCount={1} />
-            <SkeletonRows rowCount={4} />
+            <SummaryGridSkeleton />
+            <SkeletonRows rowCount={2} />
           </>
         }
       >
@@ -80,12 +83,14 @@ export function CardDetailScreen({
               message={t('notFound.message')}
               action={{
                 label: t('notFound.action'),
+                variant: 'secondary',
                 onPress: () => navigation.popTo('Tabs', { screen: 'Cards' }),
               }}
             />
           )
         }
       </QueryView>
+      {query.isError && !query.data ? <SupportCallButton variant="text" /> : null}
     </StackScreen>
   );
 }

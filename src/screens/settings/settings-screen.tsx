@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AlertsButton } from '@/features/alerts/alerts-button';
 import { useAlertPreferencesSummary } from '@/features/alerts/use-alert-preferences-summary';
 import { BiometricUnlockRow } from '@/features/auth/biometric-unlock-row';
 import { SignOutSheet } from '@/features/auth/sign-out-sheet';
@@ -29,7 +30,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
   return (
-    <TabScreen title={t('title')} updatedAt={profileQuery.dataUpdatedAt}>
+    <TabScreen title={t('title')} actions={<AlertsButton />} updatedAt={profileQuery.dataUpdatedAt}>
       <QueryView compact query={profileQuery} skeleton={<Skeleton className="h-24 rounded-tile" />}>
         {(profile) => <ProfileTile profile={profile} />}
       </QueryView>
@@ -37,7 +38,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
       <Section title={t('sections.alerts')}>
         <RowGroup>
           <ListRow
-            leading={<IconCircle icon="notifications" tone="warning" size="sm" />}
+            leading={<IconCircle icon="notifications" size="sm" />}
             title={t('alertPreferences.title')}
             subtitle={alertSummary?.text ?? t('alertPreferences.subtitle')}
             subtitleTone={alertSummary?.tone}
@@ -78,7 +79,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
       <Section title={t('sections.help')}>
         <RowGroup>
           <ListRow
-            leading={<IconCircle icon="call" tone="frozen" size="sm" />}
+            leading={<IconCircle icon="call" size="sm" />}
             title={t('common:support.call')}
             subtitle={formatPhoneNumber(supportPhoneNumber)}
             onPress={() => dialPhoneNumber(supportPhoneNumber)}
