@@ -20,16 +20,25 @@ interface TransactionRowProps {
   showDate?: boolean;
 }
 
+type DeclineReasonKey = NonNullable<Transaction['declineReason']> | 'online' | 'international';
+
+/** The `channel` reason covers two switches; an online purchase abroad can fail either. */
+function getDeclineReasonKey({ declineReason, channel, country }: Transaction): DeclineReasonKey {
+  if (declineReason !== 'channel') return declineReason ?? 'other';
+  if (channel !== 'online') return 'international';
+  return country === 'US' ? 'online' : 'channel';
+}
+
 function useSubtitle({ transaction, showDate }: TransactionRowProps): string {
   const { t } = useTranslation(['transactions', 'common']);
   const { formatRelativeDate, formatTime, getToday } = useFormatters();
-  const { status, declineReason, channel, city, localDate, occurredAt } = transaction;
+  const { status, channel, city, localDate, occurredAt } = transaction;
   const category = t(`common:categories.${transaction.category}`);
 
   if (status === 'declined') {
     return joinDetails(
       t('status.declined'),
-      t(`declineReasons.${declineReason ?? 'other'}`, { category }),
+      t(`declineReasons.${getDeclineReasonKey(transaction)}`, { category }),
     );
   }
   const kind = transaction.transactionType === 'refund' ? t('refund') : category;
@@ -84,7 +93,9 @@ export const TransactionRow = memo(function TransactionRow(
         </View>
         <View className={lineClass}>
           <View className="shrink flex-row items-center gap-1">
-            {isRecurring && !isDeclined ? <Icon name="repeat" size={14} tone="muted" /> : null}
+            {isRecurring && !isDeclined ? (
+              <Icon inline name="repeat" size={14} tone="muted" />
+            ) : null}
             <Text variant="footnote" tone={isDeclined ? 'danger' : 'muted'} className="shrink">
               {subtitle}
             </Text>

@@ -12,6 +12,8 @@ export default {
     frozen: 'Card frozen',
     merchant: 'Merchant blocked',
     channel: 'Online or abroad is off',
+    online: 'Online is off',
+    international: 'International is off',
     location: 'Outside your area',
     category: '{{category}} blocked',
     limit: 'Over your limit',
@@ -36,12 +38,12 @@ export default {
   totals: {
     spent: 'Total spent',
     pending: 'Total pending',
-    plusPending: 'Plus {{amount}} pending',
+    plusPending: '+ {{amount}} pending',
   },
   empty: {
     title: 'No transactions yet',
     message: 'Pay with a linked card, and the purchase shows up here right away.',
-    action: 'See your cards',
+    action: 'See my cards',
   },
   noMatches: {
     title: 'No matches',

@@ -11,11 +11,13 @@ export default {
     closed: 'Carte clôturée',
     frozen: 'Carte gelée',
     merchant: 'Commerçant bloqué',
-    channel: 'Achat en ligne ou à l’étranger bloqué',
+    channel: 'Blocage en ligne ou à l’étranger',
+    online: 'Blocage en ligne',
+    international: 'Blocage à l’étranger',
     location: 'Hors de votre zone',
-    category: 'Blocage\u00A0: {{category}}',
+    category: 'Blocage {{category}}',
     limit: 'Plafond dépassé',
-    other: 'Par l’émetteur de la carte',
+    other: 'Par l’émetteur',
   },
   filters: {
     all: 'Filtres',
@@ -41,7 +43,7 @@ export default {
   empty: {
     title: 'Aucune opération',
     message: 'Payez avec une carte associée, et l’achat s’affiche aussitôt ici.',
-    action: 'Voir vos cartes',
+    action: 'Voir mes cartes',
   },
   noMatches: {
     title: 'Aucun résultat',
