@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { capitalizeText, joinDetails } from '@/shared/format/text';
+import { capitalizeText } from '@/shared/format/text';
 import { useFormatters } from '@/shared/format/use-formatters';
 import { IconCircle } from '@/shared/ui/icon-circle';
 import { ListRow } from '@/shared/ui/list-row';
 import { Surface } from '@/shared/ui/surface';
+import { useDetailsJoiner } from '@/shared/ui/use-details-joiner';
+import { MIN_WIDE_ROW_WIDTH } from '@/shared/ui/use-stacked-layout';
 
 import type { Alert } from './alert-queries';
 
@@ -13,6 +15,7 @@ import type { Alert } from './alert-queries';
 export function AddedWallet({ alert: { details, createdAt } }: { alert: Alert }): ReactElement {
   const { t } = useTranslation('alerts');
   const { formatDateTime } = useFormatters();
+  const joinDetails = useDetailsJoiner(MIN_WIDE_ROW_WIDTH);
   const walletName = capitalizeText(t(`wallets.${details.wallet ?? 'unknown'}`));
   return (
     <Surface>

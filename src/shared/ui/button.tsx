@@ -6,6 +6,7 @@ import { useTheme } from '@/shared/theme/use-theme';
 
 import { Icon } from './icon';
 import { Text, type TextTone } from './text';
+import { useStackedLayout } from './use-stacked-layout';
 
 const VARIANTS = {
   primary: { className: 'border-accent bg-accent', tone: 'onAccent' },
@@ -45,6 +46,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { className: variantClass, tone } = VARIANTS[variant];
+  // At large font scales the icon yields its width to the label.
+  const showsIcon = !useStackedLayout() && !loading;
   const sizeClass = size === 'md' ? 'min-h-[52px] px-5' : 'min-h-11 px-3.5';
 
   return (
@@ -57,9 +60,7 @@ export function Button({
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-control border py-2 active:opacity-70 ${sizeClass} ${variantClass} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       {loading ? <ActivityIndicator aria-hidden size="small" color={colors[tone]} /> : null}
-      {icon && !loading ? (
-        <Icon inline name={icon} size={size === 'md' ? 18 : 16} tone={tone} />
-      ) : null}
+      {icon && showsIcon ? <Icon name={icon} size={size === 'md' ? 18 : 16} tone={tone} /> : null}
       <Text
         variant={size === 'md' ? 'headline' : 'label'}
         tone={tone}

@@ -96,7 +96,7 @@ export default {
       left: '{{amount}} left',
       over: '{{amount}} over',
       lastPurchase: 'Purchase',
-      edit: 'View limits',
+      edit: 'See limits',
       purchases: 'See purchases',
     },
   },

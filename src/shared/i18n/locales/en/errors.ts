@@ -19,7 +19,7 @@ export default {
     network: 'We can’t reach Alder. Check your connection and try again.',
     timeout: 'This is taking too long. Please try again.',
     unexpected_response: 'Alder is unavailable right now. Please try again in a moment.',
-    internal_error: 'Something went wrong on our side. Please try again.',
+    internal_error: 'Something went wrong on our side. Please\u00A0try\u00A0again.',
     unauthorized: 'Your session has ended. Please sign in again.',
     not_found: 'We couldn’t find this. It may have been removed.',
     invalid_input: 'Something you entered isn’t valid. Check it and try again.',

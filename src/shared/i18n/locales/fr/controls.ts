@@ -1,7 +1,7 @@
 export default {
   title: 'Contrôles',
-  blockedCount_one: '{{count}} blocage',
-  blockedCount_other: '{{count}} blocages',
+  blockedCount_one: '{{count}}\u00A0blocage',
+  blockedCount_other: '{{count}}\u00A0blocages',
   location: {
     title: 'Où payer en personne',
     modes: { anywhere: 'Partout', region: 'Ma région', nearPhone: 'Près de moi' },

@@ -5,7 +5,7 @@ export default {
   subscriptions_other: '{{count}} abonnements',
   storingMerchants_one: '{{count}} commerçant conserve votre carte',
   storingMerchants_other: '{{count}} commerçants conservent votre carte',
-  summary: { monthlyTotal: '{{amount}} par mois', none: 'Aucun' },
+  summary: { monthlyTotal: '{{amount}} par\u00A0mois', none: 'Aucun' },
   frequencies: { weekly: 'Hebdomadaire', monthly: 'Mensuel', yearly: 'Annuel' },
   nextDate: 'Prévu {{date}}',
   dueDate: 'Attendu le {{date}}',
