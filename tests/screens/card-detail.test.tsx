@@ -130,5 +130,5 @@ test('a link to an unknown card leads back to Cards', async () => {
 
   await pressButton('See my cards');
 
-  expect(await screen.findByRole('button', { name: 'Add a card' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Link a card' })).toBeOnTheScreen();
 });

@@ -27,7 +27,7 @@ async function renderSecondLink() {
     },
   );
   await renderApp({ session });
-  await pressButton('Add a card');
+  await pressButton('Link a card');
   return { card, secondCard };
 }
 

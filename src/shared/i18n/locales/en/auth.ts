@@ -23,7 +23,7 @@ export default {
   },
   verifyCode: {
     title: 'Check your email',
-    message: 'We sent a code to the address on your account. It works for 5 minutes.',
+    message: 'We sent a code to the address on your account. It works for 5\u00A0minutes.',
     submit: 'Verify',
     resend: 'Send a new code',
     resendCountdown: 'Send a new code in {{seconds}} s',
@@ -36,7 +36,7 @@ export default {
       message: 'We’ll email you a code. Keep one of your debit cards at hand, too.',
       submit: 'Send code',
     },
-    codeMessage: 'If {{username}} has an account, we sent it a code. It works for 5 minutes.',
+    codeMessage: 'If {{username}} has an account, we sent it a code. It works for 5\u00A0minutes.',
     password: {
       title: 'Confirm with your card',
       message:
@@ -54,7 +54,7 @@ export default {
   biometricOffer: {
     title: 'Open Alder with {{method}}',
     message:
-      'Alder locks after 5 minutes away. Skip the password, so you can freeze a card in seconds.',
+      'Alder locks after 5\u00A0minutes away. Skip the password, so you can freeze a card in seconds.',
     accept: 'Use {{method}}',
   },
   lock: {

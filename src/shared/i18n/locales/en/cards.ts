@@ -48,7 +48,7 @@ export default {
     hint: 'Leave it empty to use the default name.',
   },
   link: {
-    title: 'Add a card',
+    title: 'Link a card',
     firstTitle: 'Link your debit card',
     message: 'Freeze it, set its limits and follow every purchase.',
     privacy: 'Your card number and CVV are checked once. We never store them.',

@@ -17,7 +17,7 @@ export default {
     userUnlocked: 'Connexion débloquée',
     userDisabled: 'Compte désactivé',
     userEnabled: 'Compte réactivé',
-    emailChanged: 'Adresse e-mail modifiée',
+    emailChanged: 'Adresse e\u2011mail modifiée',
     homeStatesChanged: 'États de résidence modifiés',
     timeZoneChanged: 'Fuseau horaire modifié',
     alertPreferencesChanged: 'Préférences d’alerte modifiées',

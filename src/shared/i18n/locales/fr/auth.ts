@@ -24,7 +24,7 @@ export default {
   verifyCode: {
     title: 'Saisissez le code',
     message:
-      'Nous avons envoyé un code à l’adresse e-mail de votre compte. Il est valable 5 minutes.',
+      'Nous avons envoyé un code à l’adresse e\u2011mail de votre compte. Il est valable 5 minutes.',
     submit: 'Vérifier',
     resend: 'Envoyer un nouveau code',
     resendCountdown: 'Nouveau code dans {{seconds}} s',
@@ -35,7 +35,7 @@ export default {
     username: {
       title: 'Quel est votre identifiant ?',
       message:
-        'Nous vous enverrons un code par e-mail. Gardez aussi une de vos cartes à portée de main.',
+        'Nous vous enverrons un code par e\u2011mail. Gardez aussi une de vos cartes à portée de main.',
       submit: 'Envoyer le code',
     },
     codeMessage:
@@ -43,7 +43,7 @@ export default {
     password: {
       title: 'Confirmez avec votre carte',
       message:
-        'Saisissez une de vos cartes de débit : ainsi, l’accès à vos e-mails ne suffit pas. Tous vos appareils seront déconnectés.',
+        'Saisissez une de vos cartes de débit : ainsi, l’accès à vos e\u2011mails ne suffit pas. Tous vos appareils seront déconnectés.',
       submit: 'Réinitialiser',
     },
     success: 'Mot de passe réinitialisé. Connectez-vous avec le nouveau.',

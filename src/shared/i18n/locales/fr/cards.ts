@@ -48,7 +48,7 @@ export default {
     hint: 'Laissez vide pour garder le nom par défaut.',
   },
   link: {
-    title: 'Ajouter une carte',
+    title: 'Associer une carte',
     firstTitle: 'Associez votre carte',
     message: 'Gelez-la, fixez ses plafonds et suivez chaque achat.',
     privacy: 'Le numéro et le CVV sont vérifiés une fois. Nous ne les conservons jamais.',

@@ -26,7 +26,7 @@ export default {
     invalid_input: 'Une information saisie n’est pas valide. Vérifiez-la et réessayez.',
     invalid_credentials: 'L’identifiant ou le mot de passe est incorrect.',
     invalid_password: 'Ce mot de passe est incorrect.',
-    invalid_code: 'Ce code est incorrect. Vérifiez le dernier e-mail reçu.',
+    invalid_code: 'Ce code est incorrect. Vérifiez le dernier e\u2011mail reçu.',
     code_expired: 'Ce code a expiré. Demandez-en un nouveau.',
     challenge_expired: 'Le délai est dépassé. Veuillez recommencer.',
     account_locked: 'Trop de tentatives ont échoué.',
