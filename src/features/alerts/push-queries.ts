@@ -7,14 +7,12 @@ import {
 } from '@tanstack/react-query';
 
 import { useApi } from '@/shared/api/api-context';
+import { DEVICE_QUERY_OPTIONS } from '@/shared/api/query-client';
 import { queryKeys } from '@/shared/api/query-keys';
 import { useAdapters } from '@/shared/platform/adapters';
 import type { PermissionState } from '@/shared/platform/permission';
 
 const OFFER_DISMISSED_STORAGE_KEY = 'isPushOfferDismissed';
-
-/** State of the device: readable offline, and never restored from the stored cache. */
-const DEVICE_QUERY_OPTIONS = { networkMode: 'always', meta: { persist: false } } as const;
 
 /** Why pushes do not reach this device. */
 export type PushProblem = Exclude<PermissionState, 'granted'> | 'failed';

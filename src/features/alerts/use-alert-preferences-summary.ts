@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '@/shared/format/text';
 import { useFormatters } from '@/shared/format/use-formatters';
-import type { Tone } from '@/shared/theme/tokens';
+import type { SettingSummary } from '@/shared/ui/setting-summary';
 
 import { isSuspiciousOnly, useAlertPreferences } from './preference-queries';
 import { usePushRegistration } from './push-queries';
 
 /** One line for the Settings row: the chosen kinds of alert, or that pushes are off. */
-export function useAlertPreferencesSummary(): { text: string; tone?: Tone } | undefined {
+export function useAlertPreferencesSummary(): SettingSummary | undefined {
   const { t } = useTranslation('alerts');
   const { formatMoney } = useFormatters();
   const { problem } = usePushRegistration();

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-q
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { DEVICE_QUERY_OPTIONS } from '@/shared/api/query-client';
 import { queryKeys } from '@/shared/api/query-keys';
 import { useAdapters } from '@/shared/platform/adapters';
 import type { BiometricResult, BiometricType } from '@/shared/platform/biometrics';
@@ -21,12 +22,11 @@ export function useBiometricMethod(): BiometricMethod | null | undefined {
   const { t } = useTranslation('auth');
   const { biometrics } = useAdapters();
   const { data: type } = useQuery({
+    ...DEVICE_QUERY_OPTIONS,
     queryKey: queryKeys.biometrics.all,
     queryFn: () => biometrics.getEnrolledType(),
-    // The enrollment can change in the system settings, and reading it needs no network.
+    // The enrollment can change in the system settings.
     staleTime: 0,
-    networkMode: 'always',
-    meta: { persist: false },
   });
   if (!type) {
     return type;

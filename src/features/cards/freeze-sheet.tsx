@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCardName } from '@/shared/format/card-name';
+import type { UpcomingCharge } from '@/shared/subscriptions/upcoming-charge';
 import { ConfirmationSheet } from '@/shared/ui/confirmation-sheet';
 import { ConnectivityBanner } from '@/shared/ui/connectivity-banner';
 import { Surface } from '@/shared/ui/surface';
 import { useIsOnline } from '@/shared/ui/use-is-online';
 
 import type { Card } from './card-queries';
-import { RecurringPolicy, type UpcomingCharge } from './recurring-policy';
+import { RecurringPolicy } from './recurring-policy';
 import type { FreezeControl } from './use-freeze-control';
 
 interface FreezeSheetProps {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { CalendarDate } from '@/shared/format/calendar-date';
 import { useFormatters } from '@/shared/format/use-formatters';
+import type { UpcomingCharge } from '@/shared/subscriptions/upcoming-charge';
 import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
 import { useStackedLayout } from '@/shared/ui/use-stacked-layout';
@@ -11,12 +11,6 @@ import { useStackedLayout } from '@/shared/ui/use-stacked-layout';
 import type { Card } from './card-queries';
 
 const MAX_LISTED_CHARGES = 3;
-
-export interface UpcomingCharge {
-  merchantName: string;
-  amountCents: number;
-  date: CalendarDate;
-}
 
 interface RecurringPolicyProps {
   card: Pick<Card, 'allowsRecurringWhenFrozen'>;

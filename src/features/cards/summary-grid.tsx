@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from '@/shared/theme/icon-name';
-import type { Tone } from '@/shared/theme/tokens';
 import { Icon } from '@/shared/ui/icon';
 import { IconCircle } from '@/shared/ui/icon-circle';
 import { ListRow } from '@/shared/ui/list-row';
+import type { SettingSummary } from '@/shared/ui/setting-summary';
 import { Skeleton } from '@/shared/ui/skeleton';
 import { PressableSurface, RowGroup, Surface } from '@/shared/ui/surface';
 import { Text } from '@/shared/ui/text';
@@ -14,8 +14,7 @@ import { useStackedLayout } from '@/shared/ui/use-stacked-layout';
 export interface SummaryEntry {
   icon: IconName;
   title: string;
-  /** The current setting in one line. */
-  summary: { text: string; tone?: Tone } | undefined;
+  summary: SettingSummary | undefined;
   /** Says what the entry is for while `summary` is unavailable. */
   description: string;
   onPress: () => void;

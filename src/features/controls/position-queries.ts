@@ -8,6 +8,7 @@ import {
 
 import { unwrapResponse } from '@/shared/api/api-client';
 import { useApi } from '@/shared/api/api-context';
+import { DEVICE_QUERY_OPTIONS } from '@/shared/api/query-client';
 import { queryKeys } from '@/shared/api/query-keys';
 import { useErrorToast } from '@/shared/api/use-error-toast';
 import { useAdapters } from '@/shared/platform/adapters';
@@ -30,11 +31,10 @@ export function useIsPositionUsed(): boolean | undefined {
 export function useLocationPermission(): LocationPermission | undefined {
   const { location } = useAdapters();
   return useQuery({
+    ...DEVICE_QUERY_OPTIONS,
     queryKey: queryKeys.locationPermission.all,
     queryFn: () => location.getPermission(),
-    networkMode: 'always',
     staleTime: 0,
-    meta: { persist: false },
   }).data;
 }
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '@/shared/format/text';
-import type { Tone } from '@/shared/theme/tokens';
+import type { SettingSummary } from '@/shared/ui/setting-summary';
 
 import { useControls } from './control-queries';
 import { useMerchantBlocks } from './merchant-block-queries';
 
 /** `My region · 1 blocked`, counting categories, channels and merchants. */
-export function useControlsSummary(cardId: string): { text: string; tone?: Tone } | undefined {
+export function useControlsSummary(cardId: string): SettingSummary | undefined {
   const { t } = useTranslation('controls');
   const controls = useControls(cardId).data;
   const merchantCount = useMerchantBlocks(cardId).data?.length ?? 0;

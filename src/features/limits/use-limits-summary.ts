@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Tone } from '@/shared/theme/tokens';
+import type { SettingSummary } from '@/shared/ui/setting-summary';
 
 import { useLimits } from './limit-queries';
 import { getLimitStatus } from './limit-status';
 
 /** The most urgent fact about a card's limits: `1 limit reached`, `1 near its limit`, `3 limits`. */
-export function useLimitsSummary(cardId: string): { text: string; tone?: Tone } | undefined {
+export function useLimitsSummary(cardId: string): SettingSummary | undefined {
   const { t } = useTranslation('limits');
   const statuses = useLimits(cardId).data?.map(getLimitStatus);
   if (!statuses) return undefined;

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '@/shared/api/error-message';
+import { useErrorToast } from '@/shared/api/use-error-toast';
 import { getTimeZoneName, US_TIME_ZONES } from '@/shared/format/time-zone-name';
 import { getDeviceTimeZone, type Language, type Locale } from '@/shared/i18n/locale';
 import { type ThemePreference, usePreferences } from '@/shared/preferences/preferences-store';
 import { useUpdateProfile } from '@/shared/profile/profile-queries';
 import type { PickerOption } from '@/shared/ui/picker-sheet';
-import { showToast } from '@/shared/ui/toast';
 import { useIsOnline } from '@/shared/ui/use-is-online';
 
 import { PickerRow } from './picker-row';
@@ -45,16 +44,12 @@ type LocaleSetting<Value> = {
 /** The server stores the locale, since it writes the pushes and computes the limit periods. */
 function useLocaleSetting<Name extends keyof Locale>(name: Name): LocaleSetting<Locale[Name]> {
   const update = useUpdateProfile();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   return {
     value: usePreferences((state: Locale) => state[name]),
     isSaving: update.isPending,
     disabled: !useIsOnline(),
-    onChange: (value) =>
-      update.mutate(
-        { [name]: value },
-        { onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }) },
-      ),
+    onChange: (value) => update.mutate({ [name]: value }, { onError: showErrorToast }),
   };
 }
 

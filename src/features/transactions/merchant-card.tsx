@@ -2,7 +2,6 @@ import * as WebBrowser from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDestinationName } from '@/shared/destinations/destinations';
 import { formatPhoneNumber } from '@/shared/format/text';
 import { useAdapters } from '@/shared/platform/adapters';
 import { IconCircle } from '@/shared/ui/icon-circle';
@@ -13,6 +12,7 @@ import { showToast } from '@/shared/ui/toast';
 
 import { parsePhoneNumber, parseWebsite } from './merchant-contact';
 import type { TransactionDetail } from './transaction-queries';
+import { useLocality } from './use-locality';
 
 const MAP_HEIGHT = 150;
 
@@ -20,11 +20,9 @@ const MAP_HEIGHT = 150;
 export function MerchantCard({ transaction }: { transaction: TransactionDetail }): ReactElement {
   const { t } = useTranslation('transactions');
   const { map } = useAdapters();
-  const getDestinationName = useDestinationName();
-  const { merchant, channel, city, region, country, lat, lng } = transaction;
+  const { merchant, channel, city, lat, lng } = transaction;
   const isOnline = channel === 'online';
-  const area = country === 'US' && region ? region : getDestinationName(country);
-  const locality = [city, area].filter(Boolean).join(', ');
+  const locality = useLocality(transaction);
   const address = isOnline ? null : merchant.address;
   const phoneNumber = parsePhoneNumber(merchant.phone);
   const website = parseWebsite(merchant.website);

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useDestinationName } from '@/shared/destinations/destinations';
 import { useFormatters } from '@/shared/format/use-formatters';
-import type { Tone } from '@/shared/theme/tokens';
+import type { SettingSummary } from '@/shared/ui/setting-summary';
 
 import { isNoticeOpen, useTravelNotices } from './travel-queries';
 
 /** The current or next trip: `California, Jan 22`, or `France +2, until Feb 3`. */
-export function useTravelSummary(cardId: string): { text: string; tone?: Tone } | undefined {
+export function useTravelSummary(cardId: string): SettingSummary | undefined {
   const { t } = useTranslation('travel');
   const { formatDate } = useFormatters();
   const getName = useDestinationName();

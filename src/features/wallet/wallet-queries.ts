@@ -3,14 +3,12 @@ import { useMemo } from 'react';
 
 import { type ApiClient, unwrapResponse } from '@/shared/api/api-client';
 import { useApi } from '@/shared/api/api-context';
+import { DEVICE_QUERY_OPTIONS } from '@/shared/api/query-client';
 import { queryKeys } from '@/shared/api/query-keys';
 import { useAdapters } from '@/shared/platform/adapters';
 import type { WalletProvisioner, WalletStatus } from '@/shared/platform/wallet';
 
 const PENDING_REFETCH_INTERVAL_MS = 5000;
-
-/** The device answers these queries, also offline, and its answer is never stored. */
-const DEVICE_QUERY_OPTIONS = { networkMode: 'always', meta: { persist: false } } as const;
 
 export function createWalletDetailQuery(api: ApiClient, cardId: string) {
   return queryOptions({

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TransactionAmount } from '@/features/transactions/transaction-amount';
 import type { Transaction } from '@/features/transactions/transaction-queries';
-import { useDestinationName } from '@/shared/destinations/destinations';
+import { useLocality } from '@/features/transactions/use-locality';
 import { useFormatters } from '@/shared/format/use-formatters';
 import { useAdapters } from '@/shared/platform/adapters';
 import { ListRow } from '@/shared/ui/list-row';
@@ -27,19 +27,20 @@ export function AlertTransaction({ transaction, pinTone }: AlertTransactionProps
   const { t } = useTranslation('transactions');
   const { map } = useAdapters();
   const { formatDateTime } = useFormatters();
-  const getDestinationName = useDestinationName();
   const joinDetails = useDetailsJoiner(MIN_WIDE_ROW_WIDTH);
   const navigation = useNavigation();
-  const { id, cardId, merchant, category, status, city, region, country, lat, lng } = transaction;
+  const { id, cardId, merchant, category, status, lat, lng } = transaction;
   const isOnline = transaction.channel === 'online';
-  const area = country === 'US' && region ? region : getDestinationName(country);
-  const locality = isOnline ? t('channels.online') : [city, area].filter(Boolean).join(', ');
+  const locality = useLocality(transaction);
 
   return (
     <RowGroup>
       <ListRow
         title={merchant.name}
-        subtitle={joinDetails(locality, formatDateTime(transaction.occurredAt))}
+        subtitle={joinDetails(
+          isOnline ? t('channels.online') : locality,
+          formatDateTime(transaction.occurredAt),
+        )}
         leading={<MerchantAvatar logoUrl={merchant.logoUrl} category={category} />}
         value={
           <>

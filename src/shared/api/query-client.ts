@@ -3,6 +3,9 @@ import { QueryClient } from '@tanstack/react-query';
 /** How long unused server data is kept, in memory and on disk. */
 export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
+/** For a query that the device answers: it also runs offline, and its data is never stored. */
+export const DEVICE_QUERY_OPTIONS = { networkMode: 'always', meta: { persist: false } } as const;
+
 const STALE_TIME_MS = 30_000;
 
 export function createQueryClient(): QueryClient {

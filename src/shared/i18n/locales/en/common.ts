@@ -66,7 +66,6 @@ export default {
     cancel: 'Keep editing',
   },
   search: {
-    label: 'Search',
     clear: 'Clear search',
     noResultsTitle: 'No matches',
     noResultsMessage: 'Check the spelling or try a shorter search.',

@@ -66,7 +66,6 @@ export default {
     cancel: 'Continuer la saisie',
   },
   search: {
-    label: 'Rechercher',
     clear: 'Effacer la recherche',
     noResultsTitle: 'Aucun résultat',
     noResultsMessage: 'Vérifiez l’orthographe ou raccourcissez la recherche.',
