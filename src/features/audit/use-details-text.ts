@@ -7,14 +7,12 @@ import { getTimeZoneName } from '@/shared/format/time-zone-name';
 import { useFormatters } from '@/shared/format/use-formatters';
 import type { Category } from '@/shared/theme/categories';
 
-const WALLET_NAMES: Record<string, string> = { apple: 'Apple Wallet', google: 'Google Wallet' };
-
 /** Describes the values that an event set: `Restaurants · $100.00 a month`. Empty if it set none. */
 export function useDetailsText(details: Schemas['AuditDetails']): string {
-  const { t } = useTranslation(['audit', 'common']);
+  const { t } = useTranslation(['audit', 'common', 'wallet']);
   const { formatDateRange, formatDistance, formatList, formatMoney } = useFormatters();
   const getDestinationName = useDestinationName();
-  const { amountCents, period, startDate, endDate, response } = details;
+  const { amountCents, period, startDate, endDate, response, wallet } = details;
 
   function describeAmount(cents: number): string {
     const amount = formatMoney(cents);
@@ -50,7 +48,7 @@ export function useDetailsText(details: Schemas['AuditDetails']): string {
     describeChannel('international', details.internationalAllowed),
     details.destinations && formatList(details.destinations.map(getDestinationName)),
     startDate && endDate && formatDateRange({ startDate, endDate }),
-    details.wallet && WALLET_NAMES[details.wallet],
+    (wallet === 'apple' || wallet === 'google') && t(`wallet:vendors.${wallet}`),
     details.timeZone && getTimeZoneName(details.timeZone),
     details.targetDeviceName,
   );
