@@ -2,11 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, pressControl, typeText } from '../support/actions';
 import { changeControls, getControls, listTravelNotices } from '../support/card-settings';
+import { GAS_STATION } from '../support/merchants';
 import { renderApp } from '../support/render-app';
 import { chooseDestination, pressDay } from '../support/travel-form';
 import { connectToServer } from '../support/worker-server';
 
-const GAS_STATION = { id: 'mer_fuel', name: 'RIDGELINE FUEL #17', mcc: '5541' };
 const CALIFORNIA_CAFE = { city: 'Oakland', region: 'CA', lat: 37.8, lng: -122.27 };
 
 async function openScreen(path: string) {

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { pressButton } from '../support/actions';
-import { type AlertType, createAccountWithAlert, GAS_STATION } from '../support/alerts';
+import { type AlertType, createAccountWithAlert } from '../support/alerts';
+import { GAS_STATION } from '../support/merchants';
 import { renderApp } from '../support/render-app';
 import { connectToServer } from '../support/worker-server';
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, typeText } from '../support/actions';
-import { arrangeRestaurantLimit, changeControls } from '../support/declines';
+import { changeControls } from '../support/card-settings';
+import { arrangeRestaurantLimit } from '../support/declines';
 import { renderApp } from '../support/render-app';
 import { connectToServer } from '../support/worker-server';
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/render-app';
+import { DAY_MS } from '../support/time';
 import { findTransactionRow } from '../support/transactions';
 import { connectToServer } from '../support/worker-server';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function reopenOnNextDay(link: string) {
   const server = await connectToServer();

@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../support/actions';
-import {
-  arrangeRestaurantLimit,
-  changeControls,
-  declinePurchase,
-  GAS_PURCHASE,
-} from '../support/declines';
+import { changeControls } from '../support/card-settings';
+import { arrangeRestaurantLimit, declinePurchase } from '../support/declines';
+import { GAS_PURCHASE } from '../support/merchants';
 import { renderApp } from '../support/render-app';
 import { connectToServer } from '../support/worker-server';
 

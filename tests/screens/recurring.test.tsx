@@ -5,7 +5,7 @@ import { findCardTile } from '../support/cards';
 import { disableLiveUpdates } from '../support/idle-web-socket';
 import { renderApp } from '../support/render-app';
 import { postSubscription } from '../support/subscriptions';
-import { getInstantDaysAgo } from '../support/transactions';
+import { getInstantDaysAgo } from '../support/time';
 import { connectToServer } from '../support/worker-server';
 
 const STREAMLINE_ROW = /^Streamline, \$15\.49, Monthly/;

@@ -5,8 +5,9 @@ import * as WebBrowser from 'expo-web-browser';
 
 import { pressButton } from '../support/actions';
 import { disableLiveUpdates } from '../support/idle-web-socket';
+import { GAS_STATION } from '../support/merchants';
 import { renderApp } from '../support/render-app';
-import { findTransactionRow, GAS_STATION, queryTransactionRow } from '../support/transactions';
+import { findTransactionRow, queryTransactionRow } from '../support/transactions';
 import { connectToServer } from '../support/worker-server';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));

@@ -3,14 +3,11 @@ import { RefreshControl } from 'react-native';
 
 import { pressButton } from '../support/actions';
 import { disableLiveUpdates } from '../support/idle-web-socket';
+import { GAS_STATION } from '../support/merchants';
 import { renderApp } from '../support/render-app';
 import { waitForStoredCache } from '../support/stored-cache';
-import {
-  findTransactionRow,
-  GAS_STATION,
-  getInstantDaysAgo,
-  scrollTransactionList,
-} from '../support/transactions';
+import { getInstantDaysAgo } from '../support/time';
+import { findTransactionRow, scrollTransactionList } from '../support/transactions';
 import { connectToServer } from '../support/worker-server';
 
 const PAGE_SIZE = 50;

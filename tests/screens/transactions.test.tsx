@@ -2,13 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, pressControl, pressSheetButton, typeText } from '../support/actions';
 import { disableLiveUpdates } from '../support/idle-web-socket';
+import { GAS_STATION } from '../support/merchants';
 import { renderApp } from '../support/render-app';
-import {
-  findTransactionRow,
-  GAS_STATION,
-  getInstantDaysAgo,
-  queryTransactionRow,
-} from '../support/transactions';
+import { getInstantDaysAgo } from '../support/time';
+import { findTransactionRow, queryTransactionRow } from '../support/transactions';
 import { connectToServer } from '../support/worker-server';
 
 /** Today a pending $48 at Ridgeline Fuel; ten days ago a posted $7.25 at Basalt Coffee. */
@@ -119,7 +116,7 @@ test('a filtered list shows its spend, with the pending amount apart', async () 
   await pressButton('Filters');
   await pressButton('Last 90 days');
 
-  expect(await screen.findByText('Plus $48.00 pending')).toBeOnTheScreen();
+  expect(await screen.findByText('+ $48.00 pending')).toBeOnTheScreen();
   expect(screen.getByTestId('filter-totals')).toHaveTextContent(/^Total spent\$7\.25/);
 });
 

@@ -9,10 +9,9 @@ import {
   listTravelNotices,
 } from '../support/card-settings';
 import { renderApp } from '../support/render-app';
+import { DAY_MS } from '../support/time';
 import { chooseDestination, pressDay } from '../support/travel-form';
 import { connectToServer } from '../support/worker-server';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function createAccount() {
   const server = await connectToServer();

@@ -1,8 +1,7 @@
 // Raises each type of alert on the dev server. Jest and Playwright share this module.
 import { changeControls, createLimit } from './card-settings';
-import type { ServerClient, Session } from './server-client';
-
-type Account = { session: Session; card: { id: string; processorCardId: string } };
+import { GAS_PURCHASE } from './merchants';
+import type { Account, ServerClient } from './server-client';
 
 const ELECTRONICS_STORE = {
   id: 'mer_volt',
@@ -13,7 +12,6 @@ const ELECTRONICS_STORE = {
   lat: 25.77,
   lng: -80.19,
 };
-export const GAS_STATION = { id: 'mer_ridgeline', name: 'RIDGELINE FUEL', mcc: '5541' };
 
 const ALERT_CAUSES = {
   async suspicious(server: ServerClient, { card }: Account) {
@@ -25,7 +23,7 @@ const ALERT_CAUSES = {
 
   async declined(server: ServerClient, account: Account) {
     await changeControls(account, { blockedCategories: ['gas'] });
-    await server.authorizePurchase(account.card, { amountCents: 4800, merchant: GAS_STATION });
+    await server.authorizePurchase(account.card, GAS_PURCHASE);
   },
 
   async purchase(server: ServerClient, { session, card }: Account) {

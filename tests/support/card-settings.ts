@@ -1,9 +1,7 @@
 // Changes a card's settings on the server, as the cardholder's other phone would.
-import type { Session } from './server-client';
+import type { Account } from './server-client';
+import { DAY_MS } from './time';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-type Account = { session: Session; card: { id: string } };
 type Fields = Record<string, unknown>;
 
 /** The cardholder's date `dayOffset` days from today, as `YYYY-MM-DD`. */
@@ -16,7 +14,7 @@ export function getControls({ session, card }: Account) {
   return session.sendRequest('GET', `/cards/${card.id}/controls`);
 }
 
-export async function changeControls(account: Account, fields: Fields) {
+export async function changeControls(account: Account, fields: object) {
   const body = { ...(await getControls(account)), ...fields };
   return account.session.sendRequest('PUT', `/cards/${account.card.id}/controls`, body);
 }

@@ -1,29 +1,11 @@
 // Arranges card rules and the purchases that they decline. Jest and Playwright share this module.
-import type { ServerClient } from './server-client';
-
-type Account = Awaited<ReturnType<ServerClient['createAccount']>>;
-
-export const GAS_STATION = { id: 'mer_ridgeline_fuel', name: 'RIDGELINE FUEL #17', mcc: '5541' };
-export const GAS_PURCHASE = { amountCents: 4800, merchant: GAS_STATION };
-
-export async function changeControls({ session, card }: Account, fields: object) {
-  const path = `/cards/${card.id}/controls`;
-  await session.sendRequest('PUT', path, {
-    ...(await session.sendRequest('GET', path)),
-    ...fields,
-  });
-}
+import { createLimit } from './card-settings';
+import type { Account, ServerClient } from './server-client';
 
 /** Sets a $100 monthly restaurant limit and uses $85 of it. */
-export async function arrangeRestaurantLimit(server: ServerClient, { session, card }: Account) {
-  await session.sendRequest('POST', '/limits', {
-    cardId: card.id,
-    scopeType: 'category',
-    scopeValue: 'restaurants',
-    period: 'monthly',
-    amountCents: 10_000,
-  });
-  await server.postPurchase(card, { amountCents: 8500 });
+export async function arrangeRestaurantLimit(server: ServerClient, account: Account) {
+  await createLimit(account);
+  await server.postPurchase(account.card, { amountCents: 8500 });
 }
 
 /** Sends a purchase that must be declined, and returns the link to its detail screen. */

@@ -36,6 +36,7 @@ const DEFAULT_MERCHANT = {
 
 export type ServerClient = ReturnType<typeof createServerClient>;
 export type Session = Awaited<ReturnType<ServerClient['signIn']>>;
+export type Account = { session: Session; card: { id: string } & ProcessorCard };
 
 export function createServerClient(url: string) {
   let clockTime: string | null = null;

@@ -1,6 +1,6 @@
 import type { ServerClient } from './server-client';
+import { getInstantDaysAgo } from './time';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const INTERVAL_DAYS = 30;
 
 type Subscription = { name: string; amountCents: number; daysUntilNext: number };
@@ -12,12 +12,11 @@ export async function postSubscription(
   { name, amountCents, daysUntilNext }: Subscription,
 ) {
   for (const intervalCount of [3, 2, 1]) {
-    const dayOffset = daysUntilNext - intervalCount * INTERVAL_DAYS;
     await server.postPurchase(card, {
       amountCents,
       channel: 'online',
       isRecurring: true,
-      occurredAt: new Date(Date.now() + dayOffset * DAY_MS).toISOString(),
+      occurredAt: getInstantDaysAgo(intervalCount * INTERVAL_DAYS - daysUntilNext),
       merchant: { id: `mer_${name.replace(/\W/g, '')}`, name, mcc: '4899' },
     });
   }

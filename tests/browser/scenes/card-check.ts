@@ -1,11 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import {
-  arrangeRestaurantLimit,
-  changeControls,
-  declinePurchase,
-  GAS_PURCHASE,
-} from '../../support/declines';
+import { changeControls } from '../../support/card-settings';
+import { arrangeRestaurantLimit, declinePurchase } from '../../support/declines';
+import { GAS_PURCHASE } from '../../support/merchants';
 import type { ServerClient } from '../../support/server-client';
 import { defineScene } from '../scene';
 
