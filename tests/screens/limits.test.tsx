@@ -164,6 +164,19 @@ test('an edited amount appears in the list', async () => {
   expect(await screen.findByText('$250.00 left')).toBeOnTheScreen();
 });
 
+test('the form follows a change from another phone, except in an edited field', async () => {
+  const account = await createAccount();
+  const limit = await createLimit(account);
+  await renderApp(account);
+  await pressButton(/^Restaurants/);
+  await typeText('Amount', '75');
+
+  await account.session.sendRequest('PATCH', `/limits/${limit.id}`, { period: 'daily' });
+
+  expect(await screen.findByRole('radio', { name: 'Daily', checked: true })).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('75')).toBeOnTheScreen();
+});
+
 test('a deleted limit leaves the list', async () => {
   const account = await createAccount();
   await createLimit(account);

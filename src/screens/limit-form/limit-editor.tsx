@@ -35,7 +35,9 @@ export function LimitEditor({ cardId, limit }: LimitEditorProps): ReactElement {
   const { mutate: saveLimit, isPending } = useSaveLimit(cardId, limit?.id);
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(limitFormSchema),
-    defaultValues: {
+    // `limit` starts from the cache, and another phone can change it while the form is open.
+    resetOptions: { keepDirtyValues: true },
+    values: {
       scope: limit ? getLimitScope(limit) : null,
       period: limit?.period ?? 'monthly',
       amount: limit ? formatAmountInput(limit.amountCents) : '',
