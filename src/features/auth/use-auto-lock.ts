@@ -5,7 +5,7 @@ import { useSession } from '@/shared/session/session-context';
 
 import { type ClockReading, readClocks, shouldLockSession } from './lock-policy';
 
-/** Locks the session when the app returns from a long stay in the background. */
+/** Locks the session when the app returns from a long stay in the background, or unmounts. */
 export function useAutoLock(): void {
   const lockSession = useSession((state) => state.lockSession);
 
@@ -22,6 +22,10 @@ export function useAutoLock(): void {
         backgroundStart = undefined;
       }
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // Android can destroy the activity and keep the JavaScript runtime, with the session in it.
+      lockSession();
+    };
   }, [lockSession]);
 }
