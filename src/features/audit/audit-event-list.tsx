@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatCardLabel } from '@/shared/format/card-name';
-import { joinDetails } from '@/shared/format/text';
 import { useFormatters } from '@/shared/format/use-formatters';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { IconCircle } from '@/shared/ui/icon-circle';
@@ -13,6 +12,7 @@ import { PagedList } from '@/shared/ui/paged-list';
 import { SectionLabel } from '@/shared/ui/section';
 import { RowGroupItem } from '@/shared/ui/surface';
 import { Text } from '@/shared/ui/text';
+import { useDetailsJoiner } from '@/shared/ui/use-details-joiner';
 
 import { ACTION_STYLES } from './action-styles';
 import type { AuditEvent } from './audit-queries';
@@ -21,6 +21,7 @@ import { useDetailsText } from './use-details-text';
 function AuditEventRow({ event }: { event: AuditEvent }): ReactElement {
   const { t } = useTranslation('audit');
   const { formatTime } = useFormatters();
+  const joinDetails = useDetailsJoiner();
   const detailsText = useDetailsText(event.details);
   const source = event.actor === 'issuer' ? t('issuer') : event.deviceName;
 

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDestinationName } from '@/shared/destinations/destinations';
-import { joinDetails } from '@/shared/format/text';
 import { useFormatters } from '@/shared/format/use-formatters';
 import type { KnownMerchant } from '@/shared/merchants/merchant-picker';
 import { ListRow } from '@/shared/ui/list-row';
 import { MerchantAvatar } from '@/shared/ui/merchant-avatar';
 import { Money } from '@/shared/ui/money';
 import { Surface } from '@/shared/ui/surface';
+import { useDetailsJoiner } from '@/shared/ui/use-details-joiner';
+import { MIN_WIDE_ROW_WIDTH } from '@/shared/ui/use-stacked-layout';
 
 import type { PlannedPurchase } from './card-check-query';
 
@@ -22,6 +23,7 @@ export function PlanSummary({ plan, merchant }: PlanSummaryProps): ReactElement 
   const { t } = useTranslation(['cardCheck', 'common']);
   const { formatRelativeDate } = useFormatters();
   const getDestinationName = useDestinationName();
+  const joinDetails = useDetailsJoiner(MIN_WIDE_ROW_WIDTH);
   const category = merchant?.category ?? plan.category ?? 'other';
 
   return (

@@ -28,7 +28,7 @@ export function CategoriesSection({
 
   function describeUsage(category: Category, isBlocked: boolean): string {
     const count = usage?.find((item) => item.category === category)?.purchaseCount;
-    if (count && isBlocked) return t('categories.blockedUsage', { purchaseCount: count });
+    if (count && isBlocked) return t('categories.blockedUsage', { count });
     if (count) return t('categories.usage', { count });
     if (isBlocked) return t('categories.blocked');
     return t(usage ? 'categories.unused' : 'categories.allowed');

@@ -9,6 +9,7 @@ import { ListRow } from '@/shared/ui/list-row';
 import { Section } from '@/shared/ui/section';
 import { RowGroup } from '@/shared/ui/surface';
 import { useIsOnline } from '@/shared/ui/use-is-online';
+import { MIN_WIDE_ROW_WIDTH, useStackedLayout } from '@/shared/ui/use-stacked-layout';
 
 import type { Device } from './device-queries';
 
@@ -18,6 +19,7 @@ export function DeviceList({ devices, onRevoke }: DeviceListProps): ReactElement
   const { t } = useTranslation('settings');
   const { formatDateTime } = useFormatters();
   const isOnline = useIsOnline();
+  const isNarrow = useStackedLayout(MIN_WIDE_ROW_WIDTH);
   const currentDevice = devices.find((device) => device.isCurrent);
   const otherDevices = devices.filter((device) => !device.isCurrent);
 
@@ -30,7 +32,7 @@ export function DeviceList({ devices, onRevoke }: DeviceListProps): ReactElement
     return (
       <ListRow
         key={device.id}
-        leading={<IconCircle icon="phone-portrait" tone="muted" />}
+        leading={isNarrow ? null : <IconCircle icon="phone-portrait" tone="muted" />}
         title={name}
         subtitle={times.join('\n')}
         trailing={<Icon name="log-out-outline" size={22} tone="danger" />}
@@ -47,7 +49,7 @@ export function DeviceList({ devices, onRevoke }: DeviceListProps): ReactElement
         <Section title={t('devices.current')}>
           <RowGroup>
             <ListRow
-              leading={<IconCircle icon="phone-portrait" />}
+              leading={isNarrow ? null : <IconCircle icon="phone-portrait" />}
               title={currentDevice.deviceName ?? t('devices.unnamed')}
               subtitle={t('devices.signedInAt', { time: formatDateTime(currentDevice.createdAt) })}
             />

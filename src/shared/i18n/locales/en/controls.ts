@@ -101,7 +101,8 @@ export default {
     unused: 'Not used in 90 days',
     allowed: 'Allowed',
     blocked: 'Blocked',
-    blockedUsage: 'Blocked · {{purchaseCount}} in 90 days',
+    blockedUsage_one: 'Blocked · {{count}} past purchase',
+    blockedUsage_other: 'Blocked · {{count}} past purchases',
     footnote: 'The type is the merchant’s, not the item’s: a snack at a gas station counts as gas.',
   },
   subscriptions: {

@@ -74,7 +74,7 @@ export default {
     scope: 'Vérifier par',
     category: 'Type de commerce',
     merchant: 'Commerçant',
-    choose: { category: 'Choisissez un type de commerce', merchant: 'Choisissez un commerçant' },
+    choose: { category: 'Choisissez un type', merchant: 'Choisissez un commerçant' },
     channel: 'Mode de paiement',
     place: 'Lieu',
     homePlace: 'Près de chez vous',

@@ -102,7 +102,8 @@ export default {
     unused: 'Rien en 90 jours',
     allowed: 'Autorisé',
     blocked: 'Bloqué',
-    blockedUsage: 'Bloqué · {{purchaseCount}} en 90 jours',
+    blockedUsage_one: 'Bloqué · {{count}}\u00A0achat',
+    blockedUsage_other: 'Bloqué · {{count}}\u00A0achats',
     footnote:
       'C’est le type du commerce qui compte, pas l’article : un en-cas en station-service relève du carburant.',
   },
