@@ -10,9 +10,10 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
 config.resolver.nodeModulesPaths = [path.join(repositoryRoot, 'node_modules')];
 
+// Start Expo from this directory. NativeWind locates its compiled styles from the working
+// directory, and otherwise leaves a phone without any style.
 module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, 'src/global.css'),
-  configPath: path.join(repositoryRoot, 'tailwind.config'),
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });
