@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../support/actions';
-import { changeControls } from '../support/card-settings';
+import { changeControls, listLimits } from '../support/card-settings';
 import { arrangeRestaurantLimit, declinePurchase } from '../support/declines';
 import { GAS_PURCHASE } from '../support/merchants';
 import { renderApp } from '../support/render-app';
@@ -43,6 +43,17 @@ test('a limit decline leads to that limit', async () => {
   await pressButton('Edit limit');
 
   expect(await screen.findByDisplayValue(/^100/)).toBeOnTheScreen();
+});
+
+test('a decline by a limit that was since deleted leads to the current limits', async () => {
+  const account = await openDecline({}, {});
+  const [limit] = await listLimits(account);
+  await account.session.sendRequest('DELETE', `/limits/${limit.id}`);
+
+  await pressButton('Edit limit');
+  await pressButton('View limits');
+
+  expect(await screen.findByText('No limits yet')).toBeOnTheScreen();
 });
 
 test('a region decline leads to a travel notice for that place', async () => {

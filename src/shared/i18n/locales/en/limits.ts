@@ -74,6 +74,11 @@ export default {
       monthly: 'What you usually spend',
     },
   },
+  deleted: {
+    title: 'This limit was deleted',
+    message: 'It no longer declines any purchase.',
+    action: 'View limits',
+  },
   deletion: {
     action: 'Delete limit',
     title: 'Delete this limit?',

@@ -74,6 +74,11 @@ export default {
       monthly: 'Votre dépense habituelle',
     },
   },
+  deleted: {
+    title: 'Ce plafond a été supprimé',
+    message: 'Il ne bloque plus aucun achat.',
+    action: 'Voir les plafonds',
+  },
   deletion: {
     action: 'Supprimer le plafond',
     title: 'Supprimer ce plafond ?',
