@@ -16,7 +16,7 @@ async function openScreen(path: string) {
   return { ...app, server, account };
 }
 
-test('3. a blocked category declines its purchase and a declined alert arrives', async () => {
+test('check 3: a blocked category declines its purchase and a declined alert arrives', async () => {
   const { server, account, device } = await openScreen('controls');
   await pressControl('switch', 'Gas');
   await waitFor(async () =>
@@ -32,7 +32,7 @@ test('3. a blocked category declines its purchase and a declined alert arrives',
   ).toBeOnTheScreen();
 });
 
-test('4. a monthly limit warns at $85 of $100 and declines another $20', async () => {
+test('check 4: a monthly limit warns at $85 of $100 and declines another $20', async () => {
   const { server, account } = await openScreen('limits');
   await pressButton('Set a limit');
   await pressButton(/^Applies to/);
@@ -50,7 +50,7 @@ test('4. a monthly limit warns at $85 of $100 and declines another $20', async (
   expect(await screen.findByText('Only $15.00 left')).toBeOnTheScreen();
 });
 
-test('5. a notice that ends before it starts is refused and not saved', async () => {
+test('check 5: a notice that ends before it starts is refused and not saved', async () => {
   const { account, network } = await openScreen('travel');
   await pressButton('Plan a trip');
   await chooseDestination('California');
@@ -66,7 +66,7 @@ test('5. a notice that ends before it starts is refused and not saved', async ()
   expect(await listTravelNotices(account)).toEqual([]);
 });
 
-test('6. an active notice allows a purchase outside the region', async () => {
+test('check 6: an active notice allows a purchase outside the region', async () => {
   const { server, account } = await openScreen('travel');
   await changeControls(account, { locationMode: 'region' });
   const decisionBefore = await server.authorizePurchase(account.card, {

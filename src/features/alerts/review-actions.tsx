@@ -63,7 +63,7 @@ export function ReviewActions({ alert, review }: ReviewProps): ReactElement {
     );
   }
 
-  // These alerts have a remedy of their own, which the answers must not outshine.
+  // The primary action of these alerts is their remedy, so the answers are secondary.
   const isSecondary = alert.type === 'declined' || alert.type === 'locationUnverified';
   return (
     <>

@@ -12,7 +12,7 @@ import { useBiometricMethod, useEnableBiometricUnlock } from './use-biometrics';
 export function BiometricUnlockRow(): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
   const method = useBiometricMethod();
-  const enabling = useEnableBiometricUnlock();
+  const enableMutation = useEnableBiometricUnlock();
   const isEnabled = useSession((state) => state.isBiometricUnlockEnabled);
   const setEnabled = useSession((state) => state.setBiometricUnlockEnabled);
 
@@ -24,7 +24,7 @@ export function BiometricUnlockRow(): ReactElement {
 
   function handleToggle(isOn: boolean): void {
     if (isOn) {
-      enabling.mutate(undefined, { onSuccess: reportFailure });
+      enableMutation.mutate(undefined, { onSuccess: reportFailure });
     } else {
       void setEnabled(false);
     }
@@ -40,7 +40,7 @@ export function BiometricUnlockRow(): ReactElement {
           : method && t('biometricUnlock.enrolled', { method: method.name })
       }
       isOn={isEnabled && method !== null}
-      disabled={!method || enabling.isPending}
+      disabled={!method || enableMutation.isPending}
       onToggle={handleToggle}
     />
   );

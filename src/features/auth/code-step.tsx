@@ -35,7 +35,7 @@ export function CodeStep({
 }: CodeStepProps): ReactElement {
   const { t } = useTranslation('auth');
   const getErrorMessage = useErrorMessage();
-  const resending = useResendCode();
+  const resendMutation = useResendCode();
   const [sentAt, setSentAt] = useState(Date.now);
   const [requestError, setRequestError] = useState<Error | null>(null);
   const form = useForm({
@@ -64,7 +64,7 @@ export function CodeStep({
 
   function resendCode(): void {
     setRequestError(null);
-    resending.mutate(
+    resendMutation.mutate(
       { challengeId },
       {
         onSuccess() {
@@ -95,7 +95,7 @@ export function CodeStep({
         label={t('fields.code')}
         onComplete={submitForm}
       />
-      <ResendCodeButton sentAt={sentAt} loading={resending.isPending} onPress={resendCode} />
+      <ResendCodeButton sentAt={sentAt} loading={resendMutation.isPending} onPress={resendCode} />
     </StackScreen>
   );
 }

@@ -28,11 +28,11 @@ export function CardLinkFields({
 }: CardLinkProps & { title: string }): ReactElement {
   const { t } = useTranslation('cards');
   const { height, fontScale } = useWindowDimensions();
-  const hasRoomForPreview = height / fontScale >= MIN_PREVIEW_WINDOW_HEIGHT;
+  const isPreviewVisible = height / fontScale >= MIN_PREVIEW_WINDOW_HEIGHT;
 
   return (
     <View className="gap-5">
-      {hasRoomForPreview ? <CardPreview control={state.form.control} /> : null}
+      {isPreviewVisible ? <CardPreview control={state.form.control} /> : null}
       <View className="gap-1">
         <Text variant="heading" role="heading" className="text-center">
           {title}

@@ -34,7 +34,7 @@ export function NearPhoneNotice({
     disabled,
     onPress: () => onChange({ locationMode: 'region' }),
   };
-  const takeoverAction = { label: t('nearPhone.useThisPhone'), disabled, onPress: onUseThisPhone };
+  const thisPhoneAction = { label: t('nearPhone.useThisPhone'), disabled, onPress: onUseThisPhone };
 
   function getPermissionAction(scope: 'foreground' | 'background'): ButtonProps {
     return permission?.[scope] === 'denied'
@@ -58,8 +58,8 @@ export function NearPhoneNotice({
     );
   }
 
-  if (!positionSource) return renderNotice('noPhone', takeoverAction, regionAction);
-  if (!positionSource.isThisPhone) return renderNotice('otherPhone', takeoverAction);
+  if (!positionSource) return renderNotice('noPhone', thisPhoneAction, regionAction);
+  if (!positionSource.isThisPhone) return renderNotice('otherPhone', thisPhoneAction);
   if (!permission) return null;
   if (permission.foreground !== 'granted') {
     return renderNotice('noPermission', getPermissionAction('foreground'), regionAction);

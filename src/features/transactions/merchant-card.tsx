@@ -35,7 +35,7 @@ export function MerchantCard({ transaction }: { transaction: TransactionDetail }
 
   return (
     <RowGroup>
-      {/* An online merchant's coordinates are its office, and a pin there would alarm. */}
+      {/* An online merchant's coordinates are those of its office, so it gets no pin. */}
       {map.isAvailable && !isOnline && lat !== null && lng !== null ? (
         <map.PinMap
           coordinate={{ lat, lng }}

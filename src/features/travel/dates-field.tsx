@@ -11,7 +11,7 @@ import { Surface } from '@/shared/ui/surface';
 import { Text } from '@/shared/ui/text';
 import { useStackedLayout } from '@/shared/ui/use-stacked-layout';
 
-import { findDateProblem, type TripFormControl } from './trip-form-schema';
+import { getDateRangeError, type TripFormControl } from './trip-form-schema';
 
 const DATE_KEYS = ['startDate', 'endDate'] as const;
 
@@ -35,7 +35,7 @@ export function DatesField({ control, hasStarted }: DatesFieldProps): ReactEleme
   );
   const nextKey = chosenKey ?? (startDate && !endDate ? 'endDate' : 'startDate');
   const range = startDate && endDate ? { startDate, endDate } : undefined;
-  const error = (range && findDateProblem(range)) ?? fieldState.error?.message;
+  const error = (range && getDateRangeError(range)) ?? fieldState.error?.message;
   const hint = range
     ? t('form.duration', { count: countDaysBetween(range.startDate, range.endDate) + 1 })
     : t(`form.prompts.${nextKey}`);

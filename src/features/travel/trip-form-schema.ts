@@ -11,7 +11,7 @@ export const MAX_NOTE_LENGTH = 200;
 const MAX_DAY_COUNT = 180;
 
 /** Whether a date is in the past is left to the server, whose clock decides. */
-export function findDateProblem({ startDate, endDate }: DateRange): string | undefined {
+export function getDateRangeError({ startDate, endDate }: DateRange): string | undefined {
   if (endDate < startDate) return i18n.t('errors:codes.travel_end_before_start');
   const isTooLong = countDaysBetween(startDate, endDate) + 1 > MAX_DAY_COUNT;
   return isTooLong ? i18n.t('errors:codes.travel_too_long') : undefined;
@@ -20,7 +20,7 @@ export function findDateProblem({ startDate, endDate }: DateRange): string | und
 const datesSchema = z.custom<Partial<DateRange>>().transform(({ startDate, endDate }, context) => {
   const range = startDate && endDate ? { startDate, endDate } : undefined;
   const message = range
-    ? findDateProblem(range)
+    ? getDateRangeError(range)
     : i18n.t(startDate ? 'travel:form.endDateRequired' : 'travel:form.startDateRequired');
   if (range && message === undefined) return range;
   context.addIssue({ code: 'custom', message });

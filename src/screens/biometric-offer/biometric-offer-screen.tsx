@@ -11,7 +11,7 @@ import { ScreenFrame } from '@/shared/ui/screen-frame';
 export function BiometricOfferScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const method = useBiometricMethod();
-  const enabling = useEnableBiometricUnlock();
+  const enableMutation = useEnableBiometricUnlock();
   const setBiometricUnlockEnabled = useSession((state) => state.setBiometricUnlockEnabled);
 
   return (
@@ -21,8 +21,8 @@ export function BiometricOfferScreen(): ReactElement {
           {method ? (
             <Button
               label={t('biometricOffer.accept', { method: method.name })}
-              loading={enabling.isPending}
-              onPress={enabling.mutate}
+              loading={enableMutation.isPending}
+              onPress={enableMutation.mutate}
             />
           ) : null}
           <Button
@@ -40,7 +40,7 @@ export function BiometricOfferScreen(): ReactElement {
           message={t('biometricOffer.message')}
         />
       ) : null}
-      <BiometricFailureNotice result={enabling.data} />
+      <BiometricFailureNotice result={enableMutation.data} />
     </ScreenFrame>
   );
 }

@@ -28,7 +28,7 @@ export function FreezeOfferSheet({
   const { t } = useTranslation(['settings', 'cards']);
   const getErrorMessage = useErrorMessage();
   const { mutateAsync: setCardFrozen } = useSetCardFrozen();
-  const freezing = useMutation({
+  const freezeMutation = useMutation({
     mutationFn: (cards: Card[]) =>
       Promise.all(cards.map(({ id }) => setCardFrozen({ cardId: id, frozen: true }))),
     onSuccess({ length: count }) {
@@ -46,8 +46,8 @@ export function FreezeOfferSheet({
       message={t('devices.freeze.message', { name: deviceName })}
       confirmLabel={t('devices.freeze.confirm', { count: activeCards.length })}
       cancelLabel={t('devices.freeze.decline')}
-      loading={freezing.isPending}
-      onConfirm={() => freezing.mutate(activeCards)}
+      loading={freezeMutation.isPending}
+      onConfirm={() => freezeMutation.mutate(activeCards)}
       onClose={onClose}
     >
       <RowGroup>
@@ -59,11 +59,11 @@ export function FreezeOfferSheet({
           />
         ))}
       </RowGroup>
-      {freezing.isError ? (
+      {freezeMutation.isError ? (
         <Notice
           tone="danger"
           title={t('cards:freeze.freezeFailed')}
-          message={getErrorMessage(freezing.error)}
+          message={getErrorMessage(freezeMutation.error)}
         >
           <SupportCallButton showNumber size="sm" />
         </Notice>

@@ -17,7 +17,7 @@ export interface ViolationText {
   detail?: string;
 }
 
-/** Words a violation for a purchase that was declined (`past`) or would be (`planned`). */
+/** Describes a violation for a purchase that was declined (`past`) or would be (`planned`). */
 export function useViolationText(
   tense: 'past' | 'planned' = 'past',
 ): (violation: RuleViolation) => ViolationText {
