@@ -25,7 +25,7 @@ test('a decline lists every rule that stopped it, with the figures', async () =>
 
   expect(await screen.findByText('Declined: you turned off online purchases')).toBeOnTheScreen();
   expect(
-    screen.getByText('Restaurants limit: $85.00 of $100.00 used; this was $20.00'),
+    screen.getByText('Restaurants limit: $85.00 of $100.00 used; this was $20.00.'),
   ).toBeOnTheScreen();
 });
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { TransactionFilter } from '@/shared/routes/routes';
 import { CATEGORIES, categoryStyles } from '@/shared/theme/categories';
+import { useTheme } from '@/shared/theme/use-theme';
 import { Button, ButtonRow } from '@/shared/ui/button';
 import { Chip, ChipRow } from '@/shared/ui/chip';
 import { Section } from '@/shared/ui/section';
@@ -19,12 +20,14 @@ interface FilterGroupProps {
 
 function CategoryFilter({ filter, onChange }: FilterGroupProps): ReactElement {
   const { t } = useTranslation();
+  const { getCategoryColor } = useTheme();
   return (
     <ChipRow>
       {CATEGORIES.map((category) => (
         <Chip
           key={category}
           icon={categoryStyles[category].icon}
+          iconColor={getCategoryColor(category)}
           label={t(`categories.${category}`)}
           selected={filter.category?.includes(category)}
           onPress={() => onChange(toggleCategory(filter, category))}

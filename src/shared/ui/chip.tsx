@@ -12,6 +12,8 @@ interface ChipProps {
   onPress: () => void;
   selected?: boolean;
   icon?: IconName;
+  /** A theme color for `icon`, such as a category's. */
+  iconColor?: string;
   /** For example `chevron-down` on a chip that opens a picker. */
   trailingIcon?: IconName;
   disabled?: boolean;
@@ -24,6 +26,7 @@ export function Chip({
   onPress,
   selected = false,
   icon,
+  iconColor,
   trailingIcon,
   disabled = false,
   accessibilityLabel = label,
@@ -41,7 +44,7 @@ export function Chip({
       <View
         className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-tile border px-3.5 py-1 ${selected ? 'border-accent bg-accent/10' : 'border-border bg-card'}`}
       >
-        {icon ? <Icon inline name={icon} size={15} tone={tone} /> : null}
+        {icon ? <Icon inline name={icon} size={15} tone={tone} color={iconColor} /> : null}
         <Text
           variant="label"
           weight={selected ? 'semibold' : 'medium'}

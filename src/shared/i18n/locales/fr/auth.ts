@@ -76,7 +76,7 @@ export default {
     confirm: 'Se déconnecter',
   },
   changePassword: {
-    title: 'Changer le mot de passe',
+    title: 'Mot de passe',
     message: 'Votre session reste ouverte ici. Vos autres appareils seront déconnectés.',
     submit: 'Changer le mot de passe',
     success: 'Mot de passe changé.',

@@ -21,9 +21,9 @@ export default {
   scopeTypes: { category: 'Type de commerce', merchant: 'Commerçant' },
   periods: { perTxn: 'Par achat', daily: 'Par jour', monthly: 'Par mois' },
   terms: {
-    perTxn: 'Jusqu’à {{limit}} par achat',
+    perTxn: '{{limit}} max. par\u00A0achat',
     daily: 'Par jour · jusqu’à minuit',
-    monthly: 'Par mois · repart le {{date}}',
+    monthly: 'Par mois · repart\u00A0le\u00A0{{date}}',
   },
   usage: '{{used}} utilisés sur {{limit}}',
   ofLimit: 'sur {{limit}}',
