@@ -6,7 +6,7 @@ from typing import Annotated, Self
 from zoneinfo import ZoneInfo
 
 from pydantic import AfterValidator, model_validator
-from sqlalchemy import select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.orm import Session
 
 from alder.authorization.card_state import load_card_state
@@ -21,6 +21,22 @@ from alder.rules.inputs import Purchase
 from alder.rules.regions import US, get_destination, normalize_destination, split_destination
 from alder.rules.types import Category, Channel
 from alder.transactions.models import Transaction
+
+_SELECT_LATEST_TRANSACTION = (
+    select(
+        Transaction.category,
+        Transaction.country,
+        Transaction.region,
+        Transaction.lat,
+        Transaction.lng,
+    )
+    .where(
+        Transaction.card_id == bindparam("card_id"),
+        Transaction.merchant_id == bindparam("merchant_id"),
+    )
+    .order_by(Transaction.occurred_at.desc())
+    .limit(1)
+)
 
 
 class PlannedPurchase(RequestModel):
@@ -97,13 +113,11 @@ def _create_purchase(session: Session, card: LinkedCard, plan: PlannedPurchase) 
     return replace(purchase, country=country, region=region, coordinate=None)
 
 
-def _get_latest_transaction(session: Session, card_id: str, merchant_id: str) -> Transaction:
-    transaction = session.scalar(
-        select(Transaction)
-        .where(Transaction.card_id == card_id, Transaction.merchant_id == merchant_id)
-        .order_by(Transaction.occurred_at.desc())
-        .limit(1)
-    )
-    if transaction is None:
+def _get_latest_transaction(
+    session: Session, card_id: str, merchant_id: str
+) -> Row[Category, str, str | None, float | None, float | None]:
+    parameters = {"card_id": card_id, "merchant_id": merchant_id}
+    row = session.connection().execute(_SELECT_LATEST_TRANSACTION, parameters).first()
+    if row is None:
         raise NotFoundError("merchantId", merchant_id)
-    return transaction
+    return row

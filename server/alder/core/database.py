@@ -57,12 +57,17 @@ class Database:
         self._write_lock: AbstractContextManager[object] = (
             threading.Lock() if self.is_sqlite else nullcontext()
         )
+        # The writer gives up the interpreter lock at each SQLite call and must win it back from
+        # every running reader, so parallel reads would push authorizations past their deadline.
+        self._read_lock: AbstractContextManager[object] = (
+            threading.Lock() if self.is_sqlite else nullcontext()
+        )
         self._listeners: defaultdict[type, list[Callable[[Any], None]]] = defaultdict(list)
 
     @contextmanager
     def read(self) -> Iterator[Session]:
-        """Open a session that takes no write lock and commits nothing."""
-        with self._open_session(sqlite_begin="BEGIN") as session:
+        """Open a session that takes no write lock and commits nothing. Not reentrant."""
+        with self._read_lock, self._open_session(sqlite_begin="BEGIN") as session:
             yield session
 
     @contextmanager

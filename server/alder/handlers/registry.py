@@ -13,7 +13,8 @@ from alder.jobs.executor import JobExecutor, JobHandler
 
 # Each `run` takes the `ServerContext` first, then the payload's entries as keyword arguments.
 JOB_HANDLERS: dict[str, JobHandler] = {
-    "import_card_history": JobHandler("processor", import_card_history),
+    # Not on the `processor` queue, where a long import would delay the mirror of a freeze.
+    "import_card_history": JobHandler("analysis", import_card_history),
     "detect_recurring_series": JobHandler("analysis", detect_recurring_series),
     "sync_card_settings": JobHandler("processor", sync_card_settings),
     "send_push": JobHandler("push", send_push),
