@@ -13,6 +13,7 @@ import { Icon } from '@/shared/ui/icon';
 import { IconCircle } from '@/shared/ui/icon-circle';
 import { ROW_CLASS, RowContent } from '@/shared/ui/list-row';
 import { ProgressBar } from '@/shared/ui/progress-bar';
+import { Skeleton } from '@/shared/ui/skeleton';
 import { PressableSurface, Surface } from '@/shared/ui/surface';
 import { Text } from '@/shared/ui/text';
 
@@ -24,6 +25,21 @@ const STATUS_STYLES: Record<TravelNotice['status'], { icon: IconName; tone: Tone
   ended: { icon: 'flag', tone: 'muted' },
   cancelled: { icon: 'close-circle', tone: 'muted' },
 };
+
+export function TravelNoticeTileSkeleton(): ReactElement {
+  return (
+    <Surface>
+      <View className={ROW_CLASS}>
+        <Skeleton className="h-10 w-10 rounded-full" />
+        <View className="flex-1 gap-2">
+          <Skeleton className="h-3 w-1/3 rounded-full" />
+          <Skeleton className="h-2.5 w-1/2 rounded-full" />
+        </View>
+      </View>
+      <Skeleton className="mx-4 mb-4 h-6 w-24 rounded-full" />
+    </Surface>
+  );
+}
 
 interface TravelNoticeTileProps {
   notice: TravelNotice;

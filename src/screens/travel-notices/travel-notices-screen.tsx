@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ClosedCardNotice } from '@/features/cards/closed-card-notice';
 import { useCardEditability } from '@/features/cards/use-card-editability';
 import { TravelNoticeList } from '@/features/travel/travel-notice-list';
+import { TravelNoticeTileSkeleton } from '@/features/travel/travel-notice-tile';
 import { isNoticeOpen, useTravelNotices } from '@/features/travel/travel-queries';
 import type { StackScreenProps } from '@/shared/routes/routes';
 import { EmptyState } from '@/shared/ui/empty-state';
@@ -37,7 +38,15 @@ export function TravelNoticesScreen({
       updatedAt={query.dataUpdatedAt}
     >
       {isClosed ? <ClosedCardNotice /> : null}
-      <QueryView query={query}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <TravelNoticeTileSkeleton />
+            <TravelNoticeTileSkeleton />
+          </>
+        }
+      >
         {(notices) => (
           <>
             {notices.some(isNoticeOpen) ? null : (
