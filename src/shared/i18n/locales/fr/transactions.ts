@@ -56,7 +56,7 @@ export default {
     logo: 'Logo de {{name}}',
     map: 'Plan situant {{name}}\u00A0: {{locality}}',
     onlinePurchase: 'Achat en ligne',
-    merchantLocation: 'Siège du commerçant\u00A0: {{locality}}',
+    merchantLocation: 'Siège\u00A0: {{locality}}',
     noLocation: 'Le commerçant n’a pas fourni d’adresse.',
     call: 'Appeler le {{phoneNumber}}',
     openWebsite: 'Ouvrir {{host}}',
