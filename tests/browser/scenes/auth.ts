@@ -39,6 +39,14 @@ defineScene('verify-code', async ({ page, preview, server }) => {
   await page.getByLabel('Six-digit code').fill('482');
 });
 
+defineScene('verify-code-error', async ({ page, preview, server }) => {
+  await preview.failRequests('POST /auth/verify', { status: 400, code: 'invalid_code' });
+  await preview.open();
+  await submitCredentials(page, await server.createCardholder());
+  await page.getByLabel('Six-digit code').fill('482913');
+  await expect(page.getByRole('alert')).toBeVisible();
+});
+
 defineScene('biometric-offer', async ({ page, preview, server }) => {
   const cardholder = await server.createCardholder();
   await preview.open();
@@ -50,6 +58,14 @@ defineScene('biometric-offer', async ({ page, preview, server }) => {
 defineScene('forgot-password', async ({ page, preview }) => {
   await preview.open();
   await openForgotPassword(page, 'maya');
+});
+
+defineScene('reset-code', async ({ page, preview, server }) => {
+  const { username } = await server.createCardholder();
+  await preview.open();
+  await openForgotPassword(page, username);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByLabel('Six-digit code')).toBeVisible();
 });
 
 defineScene('reset-password', async ({ page, preview, server }) => {
@@ -64,6 +80,12 @@ defineScene('reset-password', async ({ page, preview, server }) => {
 defineScene('lock-biometric', async ({ page, preview, server }) => {
   await preview.open({ ...(await server.signInToDemoAccount()), isLocked: true });
   await page.getByRole('button', { name: 'Cancel the prompt' }).click();
+});
+
+defineScene('lock-offline', async ({ page, preview, server }) => {
+  await preview.open({ ...(await server.signInToDemoAccount()), isLocked: true });
+  await page.getByRole('button', { name: 'Cancel the prompt' }).click();
+  await preview.goOffline();
 });
 
 defineScene('lock-password', async ({ page, preview, server }) => {

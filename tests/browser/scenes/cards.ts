@@ -56,6 +56,12 @@ defineScene('card-link-invalid', async ({ page, preview, server }) => {
   await expect(page.getByText('This number has a typo')).toBeVisible();
 });
 
+defineScene('card-link-offline', async ({ page, preview, server }) => {
+  await preview.open({ ...(await server.createAccount()), link: 'link-card' });
+  await expect(page.getByLabel('Card number')).toBeVisible();
+  await preview.goOffline();
+});
+
 defineScene('card-link-refused', async ({ page, preview, server }) => {
   await preview.open(await createCardlessSession(server));
   await page.getByLabel('Card number').fill('4242424242424242');

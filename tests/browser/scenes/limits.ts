@@ -68,6 +68,20 @@ defineScene('limit-form-preview', async ({ page, preview, server }) => {
   await expect(page.getByText(/Would have declined \d/)).toBeVisible();
 });
 
+defineScene('limit-form-saving', async ({ page, preview, server }) => {
+  await preview.holdRequests('PATCH /limits/*');
+  await preview.open(await arrangeDemoLimits(server));
+  await pressButton(page, /^Groceries/);
+  await page.getByLabel('Amount').fill('250');
+  await pressButton(page, 'Save limit');
+});
+
+defineScene('limit-form-offline', async ({ page, preview, server }) => {
+  await preview.open(await arrangeDemoLimits(server));
+  await pressButton(page, 'Add a limit');
+  await preview.goOffline();
+});
+
 defineScene('limit-form-merchants', async ({ page, preview, server }) => {
   await preview.open(await arrangeDemoLimits(server));
   await pressButton(page, 'Add a limit');

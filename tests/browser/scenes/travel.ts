@@ -50,6 +50,12 @@ defineScene('travel-form-errors', async ({ page, preview, server }) => {
   await pressButton(page, 'Save notice');
 });
 
+defineScene('travel-form-offline', async ({ page, preview, server }) => {
+  await preview.open(await arrangeNewCard(server));
+  await pressButton(page, 'Plan a trip');
+  await preview.goOffline();
+});
+
 defineScene('travel-form-edit', async ({ page, preview, server }) => {
   await preview.open(await arrangeTrips(server));
   await pressButton(page, /^France/);
