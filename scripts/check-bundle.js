@@ -17,6 +17,9 @@ const USED_FONTS = [
   'Ionicons',
 ];
 
+/** A CSS variable whose full name occurs only in NativeWind's compiled styles. */
+const COMPILED_STYLE_MARKER = '--color-accent';
+
 /** The Hermes compiler is not published for Linux on Arm. */
 const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
 
@@ -52,7 +55,8 @@ function isUnusedFont(source) {
 function findProblems(platform) {
   const { fileMetadata } = readJson(path.join(OUTPUT_DIRECTORY, 'metadata.json'));
   const bundlePath = path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
-  const byteCount = fs.statSync(bundlePath).size;
+  const bundle = fs.readFileSync(bundlePath);
+  const byteCount = bundle.length;
   // Each source is a path from the project root, such as /src/app.tsx.
   const { sources } = readJson(`${bundlePath}.map`);
   const format = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript (size not checked)';
@@ -66,6 +70,9 @@ function findProblems(platform) {
   ];
   if (!sources.includes('/src/app.tsx')) {
     problems.push('has no source /src/app.tsx, so its source paths cannot be checked');
+  }
+  if (!bundle.includes(COMPILED_STYLE_MARKER)) {
+    problems.push(`has no compiled styles: ${COMPILED_STYLE_MARKER} is missing`);
   }
   if (HAS_HERMES_COMPILER && byteCount > MAX_BYTECODE_BYTES) {
     problems.push(`has ${byteCount} bytes, above the limit of ${MAX_BYTECODE_BYTES}`);
