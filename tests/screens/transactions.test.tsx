@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, pressControl, pressSheetButton, typeText } from '../support/actions';
+import { changeControls } from '../support/card-settings';
 import { disableLiveUpdates } from '../support/idle-web-socket';
 import { GAS_STATION } from '../support/merchants';
 import { renderApp } from '../support/render-app';
@@ -53,6 +54,21 @@ test('a row says that a purchase is pending, declined or a refund', async () => 
   expect(await findTransactionRow('Ridgeline Fuel')).toHaveAccessibleName(/\$48\.00, Pending/);
   expect(screen.getByRole('button', { name: /\$9\.00, Declined · Card frozen/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /\$3\.00, Refund/ })).toHaveTextContent(/\+\$3\.00/);
+});
+
+test.each([
+  ['online', 'US', 'Online is off'],
+  ['inPerson', 'PT', 'International is off'],
+  ['online', 'PT', 'Online or abroad is off'],
+])('a declined %s purchase in %s says "%s"', async (channel, country, expectedReason) => {
+  const server = await connectToServer();
+  const account = await server.createAccount();
+  await changeControls(account, { onlineAllowed: false, internationalAllowed: false });
+  await server.authorizePurchase(account.card, { channel, merchant: { country, region: null } });
+
+  await renderApp({ session: account.session, link: 'transactions' });
+
+  expect(await screen.findByText(`Declined · ${expectedReason}`)).toBeOnTheScreen();
 });
 
 test('typing sends one search, for the final text', async () => {

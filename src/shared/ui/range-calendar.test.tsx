@@ -54,5 +54,5 @@ test('steps to the next month in French', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Mois suivant' }));
 
   expect(screen.getByRole('heading', { name: 'Avril 2027' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'jeudi 1 avril 2027' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'jeudi 1er avril 2027' })).toBeOnTheScreen();
 });
