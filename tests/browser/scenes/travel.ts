@@ -83,5 +83,5 @@ defineScene('travel-trip-check', async ({ page, preview, server }) => {
   await preview.open(account);
   await pressButton(page, /^France/);
   await pressButton(page, 'Save notice');
-  await expect(page.getByText(/^Fuel/)).toBeVisible();
+  await expect(page.getByText(/^Gas, /)).toBeVisible();
 });

@@ -75,7 +75,7 @@ export default {
       hotel: 'Hotel, {{amount}}',
       meal: 'Meal, {{amount}}',
       ride: 'Ride app, {{amount}}',
-      fuel: 'Fuel, {{amount}}',
+      fuel: 'Gas, {{amount}}',
       groceries: 'Groceries, {{amount}}',
       cash: 'ATM cash, {{amount}}',
     },
