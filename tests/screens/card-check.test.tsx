@@ -92,3 +92,14 @@ test('a failed check keeps what was entered', async () => {
 
   expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('12.50');
 });
+
+test('Back from the answer returns to the form', async () => {
+  await openCheck();
+  await enterPurchase('15', 'Restaurants');
+  await pressButton('Check');
+  await screen.findByText('Nothing is in the way');
+
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('15');
+});

@@ -77,7 +77,7 @@ _FRENCH = {
     "wallet.google": "Google Wallet",
     "wallet.unknown": "un portefeuille",
     "device.unknown": "un nouvel appareil",
-    "rule.closed": "Cette carte est résiliée.",
+    "rule.closed": "Cette carte est clôturée.",
     "rule.frozen": "Votre carte est gelée.",
     "rule.merchant": "Vous avez bloqué ce commerçant.",
     "rule.online": "Les achats en ligne sont désactivés.",

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,9 +19,11 @@ export function CardCheckScreen({ route }: StackScreenProps<'CardCheck'>): React
   const isOnline = useIsOnline();
   const form = useCheckForm();
   const [plan, setPlan] = useState<PlannedPurchase | null>(null);
+  const showForm = (): void => setPlan(null);
+  // The answer reads as a second page, so Back returns to the form.
+  usePreventRemove(plan !== null, showForm);
 
   if (plan) {
-    const showForm = (): void => setPlan(null);
     return (
       <StackScreen
         key="answer"
