@@ -16,6 +16,8 @@ Event = TypeVar("Event")
 
 _COMMIT_EVENTS_KEY = "commit_events"
 _SQLITE_BUSY_TIMEOUT_SECONDS = 30
+_SQLITE_CHECKPOINT_PAGE_COUNT = 4000
+_SQLITE_CACHE_KIBIBYTES = 16_000
 _POOL_SIZE = 16
 _POOL_OVERFLOW = 16
 
@@ -28,6 +30,9 @@ def _configure_sqlite(connection: sqlite3.Connection, _record: object) -> None:
     connection.execute("PRAGMA journal_mode=WAL")
     connection.execute("PRAGMA synchronous=FULL")
     connection.execute("PRAGMA foreign_keys=ON")
+    # A rarer checkpoint writes each hot page once. Commits are durable in the log either way.
+    connection.execute(f"PRAGMA wal_autocheckpoint={_SQLITE_CHECKPOINT_PAGE_COUNT}")
+    connection.execute(f"PRAGMA cache_size=-{_SQLITE_CACHE_KIBIBYTES}")
 
 
 def create_database_engine(database_url: str) -> Engine:
