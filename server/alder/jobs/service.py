@@ -15,8 +15,8 @@ from alder.jobs.models import Job
 MAX_SWEEP_JOB_COUNT = 1000
 
 _INSERT_JOB = insert(Job)
-_SELECT_DUE_JOB_IDS = (
-    select(Job.id)
+_SELECT_DUE_JOBS = (
+    select(Job.run_at, Job.id, Job.name)
     .where(Job.name == bindparam("name"), Job.run_at <= bindparam("now"), Job.failed_at.is_(None))
     .order_by(Job.run_at)
     .limit(MAX_SWEEP_JOB_COUNT)
@@ -41,13 +41,14 @@ def enqueue_job(session: Session, *, name: str, payload: dict[str, Any]) -> None
 
 
 def list_due_jobs(session: Session, *, names: Iterable[str]) -> list[JobReference]:
-    """Return the oldest due jobs of each name, so that one name's backlog hides no other."""
+    """Return due jobs, oldest first. Each name has its own cap, so no backlog hides another."""
     now = datetime.now(UTC)
-    return [
-        JobReference(job_id, name)
+    rows = sorted(
+        row
         for name in names
-        for job_id in session.connection().scalars(_SELECT_DUE_JOB_IDS, {"name": name, "now": now})
-    ]
+        for row in session.connection().execute(_SELECT_DUE_JOBS, {"name": name, "now": now})
+    )
+    return [JobReference(row.id, row.name) for row in rows]
 
 
 def release_job_leases(session: Session) -> None:

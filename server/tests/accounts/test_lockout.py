@@ -142,6 +142,8 @@ def test_right_password_is_refused_if_the_lock_starts_during_its_hash(server, ac
 def test_unknown_username_gets_the_same_responses(account):
     def list_responses(username):
         responses = [account.post_login("wrong password", username=username) for _ in range(6)]
+        for response in responses:
+            del response.headers["x-request-id"]  # Random for every request.
         return [(item.status_code, item.json(), dict(item.headers)) for item in responses]
 
     assert list_responses("nobody") == list_responses("maya")
