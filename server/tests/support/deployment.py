@@ -84,9 +84,11 @@ class ServerProcess(AlderProcess):
             return False
 
     def create_client(self, token=None):
+        authorization = {"Authorization": f"Bearer {token}"} if token else {}
         client = httpx.Client(
             base_url=self.url,
-            headers={"Authorization": f"Bearer {token}"} if token else {},
+            # httpx can close an idle connection that another thread has just taken from its pool.
+            headers={"Connection": "close"} | authorization,
             timeout=TIMEOUT_SECONDS,
             limits=httpx.Limits(max_connections=None, max_keepalive_connections=0),
             trust_env=False,
